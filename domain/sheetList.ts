@@ -1,0 +1,80 @@
+import type { SheetList, SheetListItem, SheetListQuery, SheetSummary } from './api';
+import { type City, SCOPES, type Sheet } from './content';
+import { roundDistanceKm } from './distance';
+import { matchesFilters } from './filter';
+import type { Language } from './languages';
+import { LIMITS } from './limits';
+import { collectField, localize } from './localize';
+import { getSheetDistanceKm, sortSheets } from './order';
+
+export type CityCentre = Pick<City, 'lat' | 'lng' | 'isCentreEstimated'>;
+
+export function summarizeSheet(sheet: Sheet, areaName: string | null): SheetSummary {
+  return {
+    id: sheet.id,
+    type: sheet.type,
+    needIds: sheet.needIds,
+    themeId: sheet.themeId,
+    organiser: sheet.organiser,
+    scope: sheet.scope,
+    departments: sheet.departments,
+    cityCodes: sheet.cityCodes,
+    ageBrackets: sheet.ageBrackets,
+    frenchLevels: sheet.frenchLevels,
+    lat: sheet.lat,
+    lng: sheet.lng,
+    updatedAt: sheet.updatedAt,
+    titles: collectField(sheet.translations, 'title'),
+    areaName,
+  };
+}
+
+export function buildListItem(
+  sheet: SheetSummary,
+  lang: Language,
+  origin: CityCentre | undefined,
+): SheetListItem {
+  const title = localize(sheet.titles, lang);
+  const distanceKm = getSheetDistanceKm(sheet, origin);
+  return {
+    id: sheet.id,
+    type: sheet.type,
+    scope: sheet.scope,
+    themeId: sheet.themeId,
+    updatedAt: sheet.updatedAt,
+    areaName: sheet.areaName,
+    title: title.text,
+    lang: title.lang,
+    frenchTitle: sheet.titles.fr,
+    organiser: sheet.organiser ?? null,
+    distanceKm: distanceKm === null ? null : roundDistanceKm(distanceKm),
+    isDistanceEstimated: distanceKm !== null && origin?.isCentreEstimated === true,
+  };
+}
+
+/** Filters, orders and pages `candidates`, which the caller has narrowed to a need or theme. */
+export function selectSheets(
+  candidates: readonly SheetSummary[],
+  query: SheetListQuery,
+  origin: CityCentre | undefined,
+): Pick<SheetList, 'items' | 'counts'> {
+  const { offset = 0, limit = LIMITS.defaultPageSize } = query;
+  const matching = query.ignoreFilters
+    ? candidates
+    : candidates.filter(sheet => matchesFilters(sheet, query));
+  const sorted = sortSheets(matching, origin);
+  const items: SheetListItem[] = [];
+  const counts = { city: 0, department: 0, national: 0 };
+  for (const scope of SCOPES) {
+    const group = sorted.filter(sheet => sheet.scope === scope);
+    counts[scope] = group.length;
+    if (query.scope && query.scope !== scope) continue;
+    const page = group.slice(offset, offset + limit);
+    items.push(...page.map(sheet => buildListItem(sheet, query.lang, origin)));
+  }
+  return { items, counts };
+}
+
+export function sumCounts(counts: SheetList['counts']): number {
+  return counts.city + counts.department + counts.national;
+}
