@@ -1,0 +1,15 @@
+type: procedure
+themeId: papers
+needIds: [travel-abroad]
+organiser: Préfecture
+scope: national
+ageBrackets: []
+frenchLevels: []
+status: published
+updatedAt: 2027-01-08
+contact:
+  website: https://administration-etrangers-en-france.interieur.gouv.fr/particuliers/#/
+source:
+  name: Service-Public.gouv.fr (DILA)
+  url: https://www.service-public.gouv.fr/particuliers/vosdroits/F15401
+  date: 2026-07-01
