@@ -1,0 +1,43 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { LIMITS } from '../domain/limits';
+import type { ContentDatabase } from './db/database';
+import { handleError, handleUnknownRoute } from './errorHandling';
+import { buildLoggingOptions, type LogStream } from './logging';
+import type { Settings } from './settings';
+
+const MAX_BODY_BYTES = 8192;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface AppOptions {
+  /** Stays open when the app closes. */
+  database: ContentDatabase;
+  settings: Settings;
+  /** Defaults to standard output. */
+  logStream?: LogStream;
+}
+
+export function buildApp({ database, settings, logStream }: AppOptions): FastifyInstance {
+  const app = Fastify({
+    ...buildLoggingOptions(settings.logLevel, logStream),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // The longest path parameter is the comma-separated id list of a full hand-out.
+    routerOptions: { maxParamLength: LIMITS.handoutSize * (LIMITS.idLength + 1) },
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  // The phones' own HTTP caches would defeat refresh and keep searches on disk.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.register(cors, { origin: '*' });
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  app.get('/health', () => ({ status: database.open ? 'ok' : 'closed' }));
+  return app;
+}
