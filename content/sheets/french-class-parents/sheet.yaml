@@ -1,0 +1,11 @@
+type: scheme
+themeId: french
+needIds: [find-french-class]
+scope: national
+ageBrackets: [18to25, over25]
+frenchLevels: []
+status: draft
+updatedAt: 2027-01-08
+source:
+  name: data·inclusion
+  date: 2026-04-01
