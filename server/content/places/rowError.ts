@@ -1,0 +1,23 @@
+/** A cell that makes its row, or one part of it, unusable. */
+export class RowError extends Error {
+  readonly field: string;
+
+  constructor(field: string, message: string) {
+    super(message);
+    this.field = field;
+  }
+}
+
+/** Returns the result of `convert`, or passes its RowError to `onError` and returns undefined. */
+export function catchRowError<Result>(
+  convert: () => Result,
+  onError: (error: RowError) => void,
+): Result | undefined {
+  try {
+    return convert();
+  } catch (error) {
+    if (!(error instanceof RowError)) throw error;
+    onError(error);
+    return undefined;
+  }
+}
