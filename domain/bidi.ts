@@ -17,12 +17,16 @@ export function isolateLeftToRight(text: string): string {
 }
 
 /**
- * In right-to-left text, isolates each Latin run that holds a digit. Without it the bidirectional
- * algorithm reverses the groups of a phone number and moves a house number behind its street.
+ * In right-to-left text, isolates each Latin run that mixes digits with other characters.
+ * Otherwise the bidirectional algorithm reverses the groups of a phone number and moves a house
+ * number behind its street.
  */
 export function isolateNumberRuns(text: string, lang: Language): string {
   if (getDirection(lang) === 'ltr') return text;
-  return text.replace(LATIN_RUN_PATTERN, run => (/\d/.test(run) ? isolateLeftToRight(run) : run));
+  return text.replace(LATIN_RUN_PATTERN, run => {
+    const needsIsolation = /\d/.test(run) && /\D/.test(run);
+    return needsIsolation ? isolateLeftToRight(run) : run;
+  });
 }
 
 /**
