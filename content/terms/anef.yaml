@@ -1,0 +1,12 @@
+term: ANEF
+variants:
+  - Administration numérique des étrangers en France
+explanations:
+  fr: Le site internet de l’État pour les étrangers. Vous y demandez un titre de séjour ou un titre de voyage.
+  en: The State’s website for foreigners. You use it to apply for a residence permit or a travel document.
+  uk: Державний сайт для іноземців. На ньому подають заяву на дозвіл на проживання або проїзний документ.
+  ar: موقع الدولة الإلكتروني للأجانب. تطلب فيه تصريح الإقامة أو وثيقة السفر.
+  ps: د بهرنیانو لپاره د دولت وېبپاڼه. هلته د اقامت یا سفر د سند غوښتنه کوئ.
+  fa: وبسایت دولت برای خارجی‌ها. در آن سند اقامت یا سند سفر درخواست می‌کنید.
+  ti: ንወጻእተኛታት ዘገልግል መርበብ ሓበሬታ መንግስቲ። ኣብኡ መንበሪ ፍቓድ ወይ ናይ መገሻ ሰነድ ትሓቱ።
+  ru: Государственный сайт для иностранцев. На нём подают заявление на вид на жительство или проездной документ.

@@ -1,0 +1,14 @@
+term: préfecture
+variants:
+  - préfectures
+  - sous-préfecture
+  - sous-préfectures
+explanations:
+  fr: Le service de l’État dans votre département. Il s’occupe notamment des titres de séjour.
+  en: The State’s office in your département. Among other things, it deals with residence permits.
+  uk: Представництво держави у вашому департаменті. Займається, зокрема, дозволами на проживання.
+  ar: إدارة الدولة في محافظتك. تتولى أمورًا منها تصاريح الإقامة.
+  ps: ستاسو په ولایت کې د دولت اداره. د نورو کارونو ترڅنګ د اقامت اسناد ورکوي.
+  fa: ادارهٔ دولت در ولایت شما. از جمله به اسناد اقامت رسیدگی می‌کند.
+  ti: ኣብ ኣውራጃኹም ዘሎ ቤት ጽሕፈት መንግስቲ። ካብ ዝከታተሎም ጉዳያት ሓደ መንበሪ ፍቓድ እዩ።
+  ru: Представительство государства в вашем департаменте. Занимается, в частности, видами на жительство.
