@@ -2,9 +2,15 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { LIMITS } from '../domain/limits';
+import { Catalogue } from './catalogue';
 import type { ContentDatabase } from './db/database';
 import { handleError, handleUnknownRoute } from './errorHandling';
 import { buildLoggingOptions, type LogStream } from './logging';
+import { cityRoutes } from './routes/cities';
+import { contentRoutes } from './routes/content';
+import { eventRoutes } from './routes/events';
+import { guideRoutes } from './routes/guide';
+import { sheetRoutes } from './routes/sheets';
 import type { Settings } from './settings';
 
 const MAX_BODY_BYTES = 8192;
@@ -27,6 +33,8 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
     // The longest path parameter is the comma-separated id list of a full hand-out.
     routerOptions: { maxParamLength: LIMITS.handoutSize * (LIMITS.idLength + 1) },
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is still answered.
+    return503OnClosing: false,
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
@@ -38,6 +46,12 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
   app.register(cors, { origin: '*' });
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
-  app.get('/health', () => ({ status: database.open ? 'ok' : 'closed' }));
+  const catalogue = new Catalogue(database);
+  app.get('/health', () => ({ status: 'ok' }));
+  app.register(contentRoutes, { database });
+  app.register(cityRoutes, { database });
+  app.register(sheetRoutes, { database, catalogue });
+  app.register(guideRoutes, { database, catalogue });
+  app.register(eventRoutes, { databasePath: settings.eventsDatabasePath });
   return app;
 }

@@ -1,4 +1,4 @@
-import { type FastifyServerOptions, LogController } from 'fastify';
+import { type FastifyRequest, type FastifyServerOptions, LogController } from 'fastify';
 import type { Settings } from './settings';
 
 export interface LogStream {
@@ -12,13 +12,24 @@ function serializeError(error: Error & { code?: string }) {
   return { type: error.name, message: error.code ?? '', stack: frames.join('\n') };
 }
 
+/** Replaces the two warnings that quote the URL even when request logging is disabled. */
+class PrivateLogController extends LogController {
+  override replyAlreadySent(_error: unknown, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'Reply was already sent');
+  }
+
+  override headersAlreadySent(_error: unknown, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'Headers were already sent');
+  }
+}
+
 /** Fastify options under which no URL, query string, sheet id or client address is logged. */
 export function buildLoggingOptions(
   level: Settings['logLevel'],
   stream: LogStream | undefined,
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new PrivateLogController({ disableRequestLogging: true }),
     logger: {
       level,
       stream,

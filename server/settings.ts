@@ -1,3 +1,4 @@
+import { isIP, isIPv4 } from 'node:net';
 import { dirname, join } from 'node:path';
 import * as v from 'valibot';
 import { OperatorError } from './errors';
@@ -23,8 +24,9 @@ function isBaseUrl(value: string): boolean {
 }
 
 function isAddressRange(value: string): boolean {
-  const address = value.replace(/\/\d{1,3}$/, '');
-  return ADDRESS_RANGE_NAMES.includes(value) || v.is(v.pipe(v.string(), v.ip()), address);
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(value) ?? [];
+  if (!isIP(address)) return ADDRESS_RANGE_NAMES.includes(value);
+  return Number(prefixLength) <= (isIPv4(address) ? 32 : 128);
 }
 
 const environmentSchema = v.object({

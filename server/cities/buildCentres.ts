@@ -6,8 +6,9 @@
  * It takes the dump's path because that package's loader throws on rows of its own data.
  */
 import { readFileSync } from 'node:fs';
+import { getDepartmentCode } from '../../domain/cityCodes';
 import { foldCityName } from '../../domain/citySearch';
-import type { Coordinates } from '../../domain/distance';
+import { computeDistanceKm, type Coordinates } from '../../domain/distance';
 import { groupBy } from '../collections';
 import { type Centre, writeCentres } from './centres';
 import { type Commune, loadCommunes, loadFederations } from './communes';
@@ -28,6 +29,8 @@ const OVERSEAS_DEPARTMENTS: Record<string, string | undefined> = {
 };
 /** Territories of a single commune, for which GeoNames gives no INSEE code. */
 const SINGLE_COMMUNES: Record<string, string | undefined> = { BL: '97701', MF: '97801' };
+const OUTLIER_GAP_KM = 25;
+const MIN_POINTS_FOR_OUTLIERS = 10;
 
 interface Place extends Coordinates {
   nameKey: string;
@@ -87,6 +90,24 @@ function locateCommunes(communes: Commune[], places: Place[]): CentreMap {
   return centres;
 }
 
+/**
+ * Deletes a centre that is far from all the others of its federation: GeoNames gives a few communes
+ * the position of a namesake.
+ */
+function deleteOutliers(centres: CentreMap, federations: string[][]): void {
+  for (const inseeCodes of federations) {
+    const points = inseeCodes.flatMap(code => centres.get(code) ?? []);
+    if (points.length < MIN_POINTS_FOR_OUTLIERS) continue;
+    for (const code of inseeCodes) {
+      const centre = centres.get(code);
+      const hasNeighbour = points.some(
+        point => centre && point !== centre && computeDistanceKm(centre, point) < OUTLIER_GAP_KM,
+      );
+      if (!hasNeighbour) centres.delete(code);
+    }
+  }
+}
+
 function computeMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
@@ -109,10 +130,15 @@ function estimateCentres(groups: string[][], locatedCentres: CentreMap): CentreM
 function buildCentres(dumpPath: string): Centre[] {
   const communes = loadCommunes();
   const located = locateCommunes(communes, loadPlaces(dumpPath));
+  // The communes of French Guiana are too far apart to tell anything about one another.
+  const federations = loadFederations().filter(
+    ([code]) => getDepartmentCode(code) !== OVERSEAS_DEPARTMENTS.GF,
+  );
+  deleteOutliers(located, federations);
   const postalGroups = [...groupBy(communes, commune => commune.postalCodes).values()].map(group =>
     group.map(({ inseeCode }) => inseeCode),
   );
-  const estimated = estimateCentres([...postalGroups, ...loadFederations()], located);
+  const estimated = estimateCentres([...postalGroups, ...federations], located);
   return communes.flatMap(({ inseeCode }): Centre[] => {
     const point = located.get(inseeCode) ?? estimated.get(inseeCode);
     if (!point) return [];

@@ -1,3 +1,4 @@
+import type { LocatedCity } from '../../domain/cityTable';
 import type { City } from '../../domain/content';
 import type { Coordinates } from '../../domain/distance';
 import type { ContentDatabase } from './database';
@@ -49,6 +50,26 @@ export function listCitiesByDepartment(database: ContentDatabase, departmentCode
 
 export function listCities(database: ContentDatabase): City[] {
   return selectCities(database, SELECT_ALL);
+}
+
+/** The cities that have a centre, in INSEE code order. */
+export function listLocatedCities(database: ContentDatabase): LocatedCity[] {
+  const select = prepare<[string, string, number, number, number, number]>(
+    database,
+    `SELECT insee_code, name, population, lat, lng, is_centre_estimated FROM cities
+     WHERE lat IS NOT NULL ORDER BY insee_code`,
+  );
+  return select
+    .raw()
+    .all()
+    .map(([inseeCode, name, population, lat, lng, isEstimated]) => ({
+      inseeCode,
+      name,
+      population,
+      lat,
+      lng,
+      isCentreEstimated: isEstimated === 1,
+    }));
 }
 
 export function findDepartmentName(database: ContentDatabase, code: string): string | undefined {

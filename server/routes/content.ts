@@ -1,0 +1,29 @@
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import { idSchema, pageSchema } from '../../domain/content';
+import type { ContentDatabase } from '../db/database';
+import { findPage, listNeeds, listTerms, listThemes } from '../db/records';
+import { HttpError } from '../errors';
+import { parseParameters } from './parameters';
+
+const needsQuerySchema = v.object({ themeId: v.optional(idSchema) });
+
+export async function contentRoutes(
+  app: FastifyInstance,
+  { database }: { database: ContentDatabase },
+): Promise<void> {
+  app.get('/themes', () => ({ items: listThemes(database) }));
+
+  app.get('/needs', request => {
+    const { themeId } = parseParameters(needsQuerySchema, request.query);
+    return { items: listNeeds(database, themeId) };
+  });
+
+  app.get('/terms', () => ({ items: listTerms(database) }));
+
+  app.get<{ Params: { slug: string } }>('/pages/:slug', ({ params: { slug } }) => {
+    const page = v.is(pageSchema.entries.slug, slug) ? findPage(database, slug) : undefined;
+    if (!page) throw new HttpError(404, 'PAGE_NOT_FOUND', 'No page has this slug');
+    return page;
+  });
+}

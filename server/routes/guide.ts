@@ -1,0 +1,37 @@
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import type { Guide } from '../../domain/api';
+import { departmentCodeSchema } from '../../domain/content';
+import type { Catalogue } from '../catalogue';
+import { listCitiesByDepartment } from '../db/cities';
+import { cacheByContentVersion, type ContentDatabase } from '../db/database';
+import { countSheetsByNeed } from '../db/publishedSheets';
+import { listNeeds, listPages, listTerms, listThemes } from '../db/records';
+import { readSnapshot } from '../db/sqlite';
+import { parseParameters, resolveDepartmentName } from './parameters';
+
+const guideQuerySchema = v.object({ dept: v.optional(departmentCodeSchema) });
+
+export async function guideRoutes(
+  app: FastifyInstance,
+  { database, catalogue }: { database: ContentDatabase; catalogue: Catalogue },
+): Promise<void> {
+  const getSheetCountByNeed = cacheByContentVersion(database, () => countSheetsByNeed(database));
+
+  app.get('/guide', (request): Guide => {
+    const { dept } = parseParameters(guideQuerySchema, request.query);
+    return readSnapshot(database, () => ({
+      departmentCode: dept ?? null,
+      departmentName: resolveDepartmentName(database, dept),
+      themes: listThemes(database),
+      needs: listNeeds(database),
+      terms: listTerms(database),
+      pages: listPages(database),
+      cities: dept ? listCitiesByDepartment(database, dept) : [],
+      sheets: catalogue
+        .listDepartmentRecords(dept)
+        .map(({ summary, revision }) => ({ ...summary, revision })),
+      sheetCountByNeed: getSheetCountByNeed(),
+    }));
+  });
+}
