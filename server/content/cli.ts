@@ -119,7 +119,7 @@ export function runCli(args: string[], context: CommandContext): number {
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
-    context.printNotice(`${(error as Error).message}\nFailed. Nothing was changed.`);
+    context.printNotice(`Failed. Nothing was changed.\n${(error as Error).message}`);
     return 1;
   }
 }

@@ -43,7 +43,10 @@ export function normalizeDepartmentCode(text: string): string {
 
 /** Every ISO date that `text` can mean: two for "01/02/2026", none when it is no date. */
 export function listIsoDates(text: string): string[] {
-  if (/^\d{4}-\d\d-\d\d/.test(text)) return [text.replace(' ', 'T').toUpperCase()];
+  if (/^\d{4}-\d\d-\d\d/.test(text)) {
+    const dateTime = text.replace(' ', 'T').toUpperCase();
+    return [dateTime.replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')];
+  }
   // date-fns would read a two-digit year as a year of the first century.
   if (!/\d{4}/.test(text)) return [];
   const spacedText = text.replace(/(?<=\d)\.|[\s,/-]+/g, ' ').replace(/^1er /, '1 ');

@@ -96,7 +96,9 @@ export function importPlaces(
   printList('Unusable rows', unusableLines, context);
   printList(absentTitle, missingPlaces.absent.map(describePlace), context);
   printList(uncertainTitle, missingPlaces.uncertain.map(describePlace), context);
-  if (options.exclusions) context.print(`Rows left out by --exclude: ${result.excludedRowCount}`);
+  options.exclusions?.forEach(({ column, value }, index) => {
+    context.print(`Rows left out by ${column}=${value}: ${result.excludedRowCounts[index]}`);
+  });
   if (unlocatedCount > 0) context.print(`Places without coordinates: ${unlocatedCount}`);
   printSaveReport(saveReport, context);
 }

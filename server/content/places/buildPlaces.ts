@@ -35,7 +35,8 @@ export interface PlacesResult {
   places: Located<Sheet>[];
   unusableRows: UnusableRow[];
   warnings: Problem[];
-  excludedRowCount: number;
+  /** One count per exclusion. */
+  excludedRowCounts: number[];
   /** The header that each field was read from. */
   headersByField: Map<PlaceField, string>;
 }
@@ -146,6 +147,6 @@ export function buildPlaces(
       rejectRow(new RowError(row.cells.id ? 'id' : 'name, address', message));
     }
   }
-  const { excludedRowCount, headersByField } = table;
-  return { places: [...places.values()], unusableRows, warnings, excludedRowCount, headersByField };
+  const { excludedRowCounts, headersByField } = table;
+  return { places: [...places.values()], unusableRows, warnings, excludedRowCounts, headersByField };
 }

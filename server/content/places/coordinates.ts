@@ -8,9 +8,9 @@ import { RowError } from './rowError';
 export type CoordinateCells = Pick<PlaceCells, 'lat' | 'lng' | 'coordinates'>;
 
 /** How far from its commune's centre a point is still believed. */
-const MAX_DISTANCE_KM = { exactCentre: 35, estimatedCentre: 70, vastCommune: 250 };
-// French Guiana and the Pacific territories.
-const VAST_COMMUNE_PATTERN = /^(973|98)/;
+export const MAX_DISTANCE_KM = { exactCentre: 20, estimatedCentre: 50, vastCommune: 250 };
+// Arles, French Guiana and the Pacific territories.
+const VAST_COMMUNE_PATTERN = /^(13004|973|98)/;
 // About one metre. Spreadsheets drop later digits, which must not count as a change.
 const DECIMAL_PLACES = 5;
 
@@ -36,7 +36,7 @@ function getMaxDistanceKm(city: City): number {
  * The row's point, with latitude and longitude exchanged when only that puts it in `city`.
  * Returns undefined when the row has none, and throws when it is invalid or far from `city`.
  */
-export function parsePoint(cells: CoordinateCells, city: City): Coordinates | undefined {
+export function parsePoint(cells: CoordinateCells, city: City, maxDistanceKm: number = getMaxDistanceKm(city)): Coordinates | undefined {
   const [latText, lngText = ''] =
     cells.lat || cells.lng ? [cells.lat, cells.lng] : splitPair(cells.coordinates);
   if (latText === '' && lngText === '') return undefined;
@@ -49,7 +49,7 @@ export function parsePoint(cells: CoordinateCells, city: City): Coordinates | un
     throw new RowError('lat', `Expected a latitude, received ${quoteValue(latText)}`);
   }
   const plausiblePoint = [point, { lat: point.lng, lng: point.lat }].find(
-    candidate => computeDistanceKm(city, candidate) <= getMaxDistanceKm(city),
+    candidate => computeDistanceKm(city, candidate) <= maxDistanceKm,
   );
   if (plausiblePoint) return plausiblePoint;
   const distanceKm = Math.round(computeDistanceKm(city, point));

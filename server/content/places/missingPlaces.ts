@@ -10,8 +10,9 @@ export interface MissingPlaces {
   uncertain: Sheet[];
 }
 
-/** The texts by which a row without a known id can be recognised. */
-function listRowKeys({ row: { cells } }: UnusableRow): string[] {
+/** The texts by which a row without a known id can be recognised. Shifted cells give none. */
+function listRowKeys({ row: { cells, alignmentError } }: UnusableRow): string[] {
+  if (alignmentError) return [];
   return [cells.name, cells.address, cells.town].map(foldKey).filter(key => key !== '');
 }
 
@@ -26,10 +27,9 @@ export function findMissingPlaces(
   const unusableIds = new Set<string>();
   const unidentifiedRowKeys: string[][] = [];
   for (const unusableRow of unusableRows) {
-    const { cells, alignmentError } = unusableRow.row;
-    const id = buildIdFromRowId(templateId, cells.id);
-    unusableIds.add(id);
-    if (alignmentError || !storedIds.has(id)) unidentifiedRowKeys.push(listRowKeys(unusableRow));
+    const id = buildIdFromRowId(templateId, unusableRow.row.cells.id);
+    if (storedIds.has(id)) unusableIds.add(id);
+    else unidentifiedRowKeys.push(listRowKeys(unusableRow));
   }
 
   const missingPlaces: MissingPlaces = { absent: [], uncertain: [] };

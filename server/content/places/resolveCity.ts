@@ -51,6 +51,9 @@ function isOtherCommune(city: City, postalCode: string, town: string, cities: Ci
 export function resolveCity(cells: PlaceCells, cities: CityIndex): City {
   const { inseeCode, town } = cells;
   const postalCode = normalizeCityCode(cells.postalCode);
+  if (postalCode !== '' && !/^\d{5}\b/.test(postalCode)) {
+    throw new RowError('postalCode', `Expected 5 digits, received ${quoteValue(cells.postalCode)}`);
+  }
   const locality = `${postalCode} ${town}`.trim();
 
   const city = cities.findByCode(normalizeCityCode(inseeCode));

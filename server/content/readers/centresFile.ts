@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../../domain/distance';
 import type { CityIndex } from '../places/cityIndex';
 import { PLACE_COLUMNS } from '../places/columns';
-import { parsePoint } from '../places/coordinates';
+import { MAX_DISTANCE_KM, parsePoint } from '../places/coordinates';
 import { catchRowError, RowError } from '../places/rowError';
 import { type Problem, quoteValue } from '../problems';
 import { normalizeCityCode } from '../values';
@@ -35,7 +35,8 @@ function parseCentre({ cells, alignmentError }: TableRow<CentreField>, cities: C
   if (city.inseeCode !== inseeCode) {
     throw new RowError('inseeCode', `${inseeCode} is a former code of ${city.name}`);
   }
-  const point = parsePoint(cells, city);
+  // The widest tolerance, because the stored centre may be the wrong one.
+  const point = parsePoint(cells, city, MAX_DISTANCE_KM.vastCommune);
   if (!point) throw new RowError('lat, lng', 'Required, but empty or zero');
   return { inseeCode, ...point };
 }

@@ -6,7 +6,7 @@ import type { RawRecord, RecordKind } from '../records';
 import { splitRecordList } from './recordList';
 import { readSynonymsFile } from './synonymsFile';
 import { readTextFile } from './textFile';
-import { readTranslationFile } from './translationFile';
+import { readMarkdownFile, readTranslationFile } from './markdownFile';
 import { parseYaml, parseYamlFields } from './yaml';
 
 type EntryReader = (path: string) => RawRecord[];
@@ -111,7 +111,7 @@ function readPageDirectory(directory: string): RawRecord {
   const entries = listEntries(directory);
   const file = takeEntry(entries, 'page.yaml') ?? join(directory, 'page.yaml');
   const { texts, fieldFiles } = readLanguageFiles(entries.values(), 'bodies', bodyFile =>
-    readTextFile(bodyFile).trim(),
+    readMarkdownFile(bodyFile).trim(),
   );
   return {
     kind: 'pages',

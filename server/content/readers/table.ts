@@ -30,7 +30,8 @@ export interface Table<Field extends string> {
   /** The header that each field was read from. */
   headersByField: Map<Field, string>;
   rows: TableRow<Field>[];
-  excludedRowCount: number;
+  /** One count per exclusion. */
+  excludedRowCounts: number[];
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -70,8 +71,8 @@ function findHeader(text: string, names: string[]): { delimiter: string; rowInde
 
 function parseRows(text: string, delimiter: string, file: string): string[][] {
   // A spreadsheet can save a million empty rows after the data.
-  const contentLength = text.split('\n').findLastIndex(line => /[^\s,;|]/.test(line)) + 1;
-  const preview = Math.min(contentLength, HEADER_SEARCH_ROWS + INPUT_LIMITS.tableRows + 1);
+  const lineCount = text.split('\n').findLastIndex(line => /[^\s,;|]/.test(line)) + 1;
+  const preview = Math.min(lineCount, HEADER_SEARCH_ROWS + INPUT_LIMITS.tableRows + 1);
   if (preview === 0) throw new FileError({ file, message: 'The file is empty' });
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
   const quoteError = errors.find(({ type }) => type === 'Quotes');
@@ -104,17 +105,36 @@ function getColumnIndex(header: string[], name: string, file: string): number {
   throw new FileError({ file, message });
 }
 
-function createExclusionTest(
+function createExclusionMatcher(
   header: string[],
   exclusions: Exclusion[],
   file: string,
-): (values: string[]) => boolean {
+): (values: string[]) => Exclusion | undefined {
   const getKey = (value: string): string => foldKey(value).replace(/^0+(?=\d+$)/, '');
-  const rules = exclusions.map(({ column, value }) => ({
-    index: getColumnIndex(header, column, file),
-    key: getKey(value),
+  const rules = exclusions.map(exclusion => ({
+    exclusion,
+    index: getColumnIndex(header, exclusion.column, file),
+    key: getKey(exclusion.value),
   }));
-  return values => rules.some(({ index, key }) => getKey(values[index] ?? '') === key);
+  return values => rules.find(({ index, key }) => getKey(values[index] ?? '') === key)?.exclusion;
+}
+
+/** The number of cells up to the last one that is not blank. */
+function countCells(values: string[]): number {
+  return values.findLastIndex(value => value.trim() !== '') + 1;
+}
+
+/** A row longer than the header has an unquoted delimiter, unless every row ends with a spare one. */
+function createAlignmentValidator(
+  header: string[],
+  rows: string[][],
+): (values: string[]) => string | undefined {
+  const hasSpareDelimiter = rows.every(row => row.length > header.length || countCells(row) === 0);
+  return values => {
+    const cellCount = hasSpareDelimiter ? countCells(values) : values.length;
+    if (cellCount <= header.length) return undefined;
+    return `${cellCount} cells for ${header.length} columns. Quote any value that contains the delimiter`;
+  };
 }
 
 /** Reads a CSV file with any usual delimiter, skipping title rows and empty rows. */
@@ -135,7 +155,7 @@ export function readTable<Field extends string>(
   }
 
   const header = headerValues.map(cleanCell);
-  const table: Table<Field> = { file, header, headersByField: new Map(), rows: [], excludedRowCount: 0 };
+  const table: Table<Field> = { file, header, headersByField: new Map(), rows: [], excludedRowCounts: exclusions.map(() => 0) };
   const columns = fields.map(field => {
     const override = overrides[field];
     const index = override
@@ -144,24 +164,22 @@ export function readTable<Field extends string>(
     if (index !== undefined) table.headersByField.set(field, header[index]);
     return { field, index };
   });
-  const isExcluded = createExclusionTest(header, exclusions, file);
+  const findExclusion = createExclusionMatcher(header, exclusions, file);
+  const getAlignmentError = createAlignmentValidator(header, dataRows);
 
   for (const [rowIndex, values] of dataRows.entries()) {
-    const cellCount = values.findLastIndex(value => value.trim() !== '') + 1;
     const isRepeatedHeader = header.every((name, index) => name === cleanCell(values[index] ?? ''));
-    if (cellCount === 0 || isRepeatedHeader) continue;
-    if (isExcluded(values)) {
-      table.excludedRowCount += 1;
+    if (countCells(values) === 0 || isRepeatedHeader) continue;
+    const alignmentError = getAlignmentError(values);
+    const exclusion = alignmentError ? undefined : findExclusion(values);
+    if (exclusion) {
+      table.excludedRowCounts[exclusions.indexOf(exclusion)] += 1;
       continue;
     }
     const cells = {} as Record<Field, string>;
     for (const { field, index } of columns) {
       cells[field] = index === undefined ? '' : cleanCell(values[index] ?? '');
     }
-    const alignmentError =
-      cellCount > header.length
-        ? `${cellCount} cells for ${header.length} columns. Quote any value that contains the delimiter`
-        : undefined;
     table.rows.push({ rowNumber: headerIndex + rowIndex + 2, cells, alignmentError });
   }
   return table;

@@ -6,7 +6,7 @@ import { buildTextProfile, listDifferences, type TextProfile } from './compareTe
 
 const CATEGORY_TITLES = {
   untranslated: 'Untranslated, wholly or in part',
-  outdated: 'Outdated: older than the French',
+  outdated: 'Outdated (older than the French)',
   different: 'Different from the French',
   machine: 'Machine-made, to be checked by a person',
 } as const;

@@ -35,16 +35,18 @@ function coerceDate(text: string, path: FieldPath, reporter: FieldReporter): str
 
 function coerceScalar(
   schema: Schema,
-  text: string,
+  value: string | number,
   path: FieldPath,
   reporter: FieldReporter,
 ): unknown {
+  const text = String(value);
   if (schema === idSchema) return text.trim();
   if (schema === cityCodeSchema) return normalizeCityCode(text);
   if (schema === departmentCodeSchema) return normalizeDepartmentCode(text);
   if (schema === isoDateSchema) return coerceDate(text, path, reporter);
   if (schema.type === 'number') return parseDecimal(text) ?? text;
-  return schema.options?.find(option => foldKey(option) === foldKey(text)) ?? text;
+  // A number is not converted to free text: as a phone number, it has lost its leading zero.
+  return schema.options?.find(option => foldKey(option) === foldKey(text)) ?? value;
 }
 
 /**
@@ -76,5 +78,5 @@ export function coerceValue(
     return coercedFields;
   }
   const isScalar = typeof value === 'string' || typeof value === 'number';
-  return isScalar ? coerceScalar(schema, String(value), path, reporter) : value;
+  return isScalar ? coerceScalar(schema, value, path, reporter) : value;
 }

@@ -6,13 +6,18 @@ import { parseYamlFields } from './yaml';
 // The opening "---" is captured too, so that YAML errors carry the file's line numbers.
 const FRONT_MATTER_PATTERN = /^(\s*---[ \t]*\n(?:.*\n)*?)---[ \t]*(?:\n|$)/;
 
+/** A no-break space after "##", "-" or "1." would silently turn the line into a paragraph. */
+export function readMarkdownFile(file: string): string {
+  return readTextFile(file).replace(/^( *(?:#+|[-*]|\d+\.))[\u00a0\u202f]/gm, '$1 ');
+}
+
 function getEndLine(token: Token): number {
   return token.map?.[1] ?? 0;
 }
 
 /** Reads a sheet's `<lang>.md`: front matter, `# Title`, a summary paragraph, then the body. */
 export function readTranslationFile(file: string): Record<string, unknown> {
-  const fileText = readTextFile(file);
+  const fileText = readMarkdownFile(file);
   const frontMatter = FRONT_MATTER_PATTERN.exec(fileText);
   if (!frontMatter) {
     const message = 'Expected front matter between two "---" lines at the start of the file';
