@@ -4,7 +4,7 @@ needIds: [prove-french-level]
 organiser: Préfecture
 scope: national
 ageBrackets: []
-frenchLevels: [intermediate, advanced]
+frenchLevels: []
 status: published
 updatedAt: 2027-01-08
 contact:

@@ -3,7 +3,7 @@ themeId: training
 needIds: [learn-a-trade]
 organiser: Réseau E2C
 scope: national
-ageBrackets: [under18, 18to25]
+ageBrackets: []
 frenchLevels: []
 status: published
 updatedAt: 2027-01-08

@@ -3,7 +3,7 @@ themeId: work
 needIds: [get-job-support]
 organiser: Mission locale, France Travail
 scope: national
-ageBrackets: [under18, 18to25]
+ageBrackets: []
 frenchLevels: []
 status: published
 updatedAt: 2027-01-08
