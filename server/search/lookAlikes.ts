@@ -1,0 +1,33 @@
+import type { SheetSummary } from '../../domain/api';
+import { foldText, splitWords } from '../../domain/folding';
+import { isStopWord } from './stopWords';
+
+const CAPITALIZED_PATTERN = /^\p{Lu}\p{Ll}/u;
+
+function foldWords(text: string): string[] {
+  return splitWords(foldText(text, 'fr')).map(word => word.text);
+}
+
+/**
+ * The French title without its numbers and place names. Local sheets with the same key are
+ * look-alikes: "Cours de français à Lyon 3" and "Cours de français au Havre".
+ */
+export function computeLookAlikeKey({ titles, areaName, organiser }: SheetSummary): string {
+  const areaWords = foldWords(areaName ?? '');
+  const organiserWords = foldWords(organiser ?? '');
+  const keptWords: string[] = [];
+  let keptEnd = 0;
+  for (const word of splitWords(titles.fr)) {
+    const text = foldText(word.text, 'fr');
+    if (isStopWord(text, 'fr') || /^\d/.test(text) || areaWords.includes(text)) continue;
+    // A capital after a preposition or a dash starts a name; in "Atelier Cuisine" it does not.
+    const isName =
+      keptWords.length > 0 &&
+      CAPITALIZED_PATTERN.test(word.text) &&
+      (word.start > keptEnd + 1 || organiserWords.includes(text));
+    if (isName) continue;
+    keptWords.push(text);
+    keptEnd = word.end;
+  }
+  return keptWords.join(' ');
+}
