@@ -1,13 +1,27 @@
-const ARRONDISSEMENT_PREFIXES = [
-  { prefix: '751', communeCode: '75056' }, // Paris
-  { prefix: '6938', communeCode: '69123' }, // Lyon
-  { prefix: '132', communeCode: '13055' }, // Marseille
+interface ParentCommune {
+  arrondissementPrefix: string;
+  code: string;
+  name: string;
+}
+
+const PARENT_COMMUNES: ParentCommune[] = [
+  { arrondissementPrefix: '751', code: '75056', name: 'Paris' },
+  { arrondissementPrefix: '6938', code: '69123', name: 'Lyon' },
+  { arrondissementPrefix: '132', code: '13055', name: 'Marseille' },
 ];
+
+function findParentCommune(cityCode: string): ParentCommune | undefined {
+  return PARENT_COMMUNES.find(commune => cityCode.startsWith(commune.arrondissementPrefix));
+}
 
 /** Maps an arrondissement's INSEE code to its commune's; returns any other code unchanged. */
 export function getCommuneCode(cityCode: string): string {
-  const match = ARRONDISSEMENT_PREFIXES.find(({ prefix }) => cityCode.startsWith(prefix));
-  return match?.communeCode ?? cityCode;
+  return findParentCommune(cityCode)?.code ?? cityCode;
+}
+
+/** Undefined unless `cityCode` is an arrondissement's. */
+export function getParentCommuneName(cityCode: string): string | undefined {
+  return findParentCommune(cityCode)?.name;
 }
 
 export function getDepartmentCode(cityCode: string): string {
