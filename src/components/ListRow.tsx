@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, useThemeColors } from './appearance';
+import { useCardStyles } from './Card';
+import { Icon } from './Icon';
+import { Check, ChevronRight, type LucideIcon } from './icons';
+import { layout } from './layout';
+import { SPACE } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  icon: LucideIcon;
+  /** Colours the icon. */
+  themeId?: string;
+  /** When set, the row is one of a group of choices. */
+  isSelected?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+export function ListRow({ icon, themeId, isSelected, onPress, children }: ListRowProps): ReactNode {
+  const cardStyles = useCardStyles();
+  const colors = useColors();
+  const { tint, ink } = useThemeColors(themeId);
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[cardStyles.card, layout.row, styles.row, isSelected && cardStyles.selected]}
+    >
+      <View style={[styles.badge, { backgroundColor: tint }]}>
+        <Icon icon={icon} size={22} color={ink} />
+      </View>
+      <View style={layout.fill}>{children}</View>
+      <Icon icon={isSelected ? Check : ChevronRight} size={20} color={colors.mutedInk} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.md, paddingHorizontal: SPACE.md },
+  badge: { padding: SPACE.sm, borderRadius: SPACE.md },
+});

@@ -1,0 +1,92 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { getDirection } from '../../domain/languages';
+import { LIMITS } from '../../domain/limits';
+import { createStyles, useColors, useInterfaceLanguage } from './appearance';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Search, X } from './icons';
+import { layout } from './layout';
+import { getFontFamily, RADIUS, SPACE, TEXT_VARIANTS } from './tokens';
+import { Touchable } from './Touchable';
+
+interface SearchFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const language = useInterfaceLanguage();
+  // Unlike in Text, `left` and `right` are physical sides in TextInput.
+  const textAlign = getDirection(language) === 'rtl' ? 'right' : 'left';
+  return (
+    <View style={[layout.row, styles.field]}>
+      <Icon icon={Search} color={colors.mutedInk} />
+      <TextInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={LIMITS.maxQueryLength}
+        placeholderTextColor={colors.mutedInk}
+        {...inputProps}
+        style={[styles.input, { fontFamily: getFontFamily(language), textAlign }]}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon={X}
+          label={t('action.clearText')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Looks like the search field, and opens the screen that has it. */
+export function SearchFieldButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={`${t('search.fieldLabel')}, ${t('search.placeholder')}`}
+      onPress={onPress}
+      style={[layout.row, styles.field]}
+    >
+      <Icon icon={Search} color={colors.mutedInk} />
+      <AppText variant="body" color="mutedInk" style={layout.fill}>
+        {t('search.placeholder')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  field: {
+    minHeight: 56,
+    paddingStart: SPACE.lg,
+    paddingEnd: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
