@@ -13,6 +13,11 @@ import { useReportSaveFailure, useSetToast } from './toast';
 
 export type { Favourite };
 
+export interface FavouriteToggle {
+  isFavourite: boolean;
+  toggleFavourite: () => void;
+}
+
 /** Returns a function that awaits a repository change, then publishes the list or the failure. */
 function usePublishChange(): (change: Promise<void>) => Promise<void> {
   const { database } = useAppContext();
@@ -52,10 +57,7 @@ export function useRemoveFavourite(): (sheetId: string) => Promise<void> {
 }
 
 /** The star of an open sheet. A newer copy of `sheet` also replaces the favourite's snapshot. */
-export function useFavourite(
-  sheetId: string,
-  sheet: Sheet | null | undefined,
-): { isFavourite: boolean; toggleFavourite: () => void } {
+export function useFavourite(sheetId: string, sheet: Sheet | null | undefined): FavouriteToggle {
   const { database, loader, usage } = useAppContext();
   const favourite = useRecoilValue(favouritesAtom)?.find(item => item.sheetId === sheetId);
   const publishChange = usePublishChange();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { SheetListItem, SheetListQuery } from '../../domain/api';
+import { getParentCommuneName } from '../../domain/cityCodes';
 import { type Scope, SCOPES } from '../../domain/content';
 import { LIMITS } from '../../domain/limits';
 import { buildFilterQuery } from '../utils/audience';
@@ -16,14 +17,16 @@ export interface ResultGroup {
   scope: Scope;
   items: SheetListItem[];
   totalCount: number;
+  /** The city or department that the whole group belongs to, if there is one. */
+  areaName: string | undefined;
   isExpanded: boolean;
+  hasMore: boolean;
 }
 
 export interface Results {
   /** Non-empty groups, in display order. */
   groups: ResultGroup[];
   hiddenCount: number;
-  departmentName: string | null;
 }
 
 interface ResultsRequest {
@@ -66,6 +69,7 @@ function listPageQueries(
 export function useResults(
   request: ResultsRequest,
 ): Content<Results> & { expandGroup: (scope: Scope) => void } {
+  const { cityCode, cityName } = useAudience();
   const query = useListQuery(request);
   const [pageCounts, setPageCounts] = useState({ city: 0, department: 0, national: 0 });
 
@@ -79,24 +83,31 @@ export function useResults(
   const pageItems = copies.flatMap(copy => copy?.payload.items ?? []);
   const items = [...new Map(pageItems.map(item => [item.id, item])).values()];
 
+  const areaNames = {
+    // An arrondissement's list holds the sheets of its whole city.
+    city: cityCode && (getParentCommuneName(cityCode) ?? cityName),
+    department: firstPage?.departmentName ?? undefined,
+    national: undefined,
+  };
   const groups = SCOPES.map((scope): ResultGroup => {
     const isExpanded = pageCounts[scope] > 0;
-    const groupItems = items.filter(item => item.scope === scope);
+    const shownCount = isExpanded
+      ? LIMITS.defaultPageSize + pageCounts[scope] * LIMITS.maxPageSize
+      : COLLAPSED_GROUP_SIZE;
+    const totalCount = firstPage?.counts[scope] ?? 0;
     return {
       scope,
+      items: items.filter(item => item.scope === scope).slice(0, shownCount),
+      totalCount,
+      areaName: request.mode === 'filtered' ? areaNames[scope] : undefined,
       isExpanded,
-      items: isExpanded ? groupItems : groupItems.slice(0, COLLAPSED_GROUP_SIZE),
-      totalCount: firstPage?.counts[scope] ?? 0,
+      hasMore: totalCount > shownCount,
     };
   }).filter(group => group.items.length > 0);
 
   return {
     ...status,
-    data: firstPage && {
-      groups,
-      hiddenCount: firstPage.hidden,
-      departmentName: firstPage.departmentName,
-    },
+    data: firstPage && { groups, hiddenCount: firstPage.hidden },
     expandGroup: scope => setPageCounts(counts => ({ ...counts, [scope]: counts[scope] + 1 })),
   };
 }

@@ -5,33 +5,10 @@ import { buildShareLink } from '../../domain/shareLinks';
 import { useAppContext } from './appContext';
 import { useSetToast } from './toast';
 
-export interface Sharing {
-  buildLink: (sheetIds: string[], lang: Language) => string;
-  shareSheets: (message: string) => void;
-  /** Shares `introduction` followed by the store links. */
-  shareApp: (introduction: string) => void;
-}
-
-export function useSharing(): Sharing {
-  const { services, usage } = useAppContext();
-  const setToast = useSetToast();
-
-  async function shareText(message: string): Promise<boolean> {
-    try {
-      return await services.share.shareText(message);
-    } catch {
-      setToast({ messageKey: 'status.shareFailed' });
-      return false;
-    }
-  }
-
-  return {
-    buildLink: (sheetIds, lang) => buildShareLink(services.publicUrl, sheetIds, lang),
-    shareSheets: async message => {
-      if (await shareText(message)) usage.trackEvent({ name: 'sheet_shared' });
-    },
-    shareApp: introduction => shareText([introduction, ...services.storeUrls].join('\n')),
-  };
+export interface SheetSharing {
+  link: string;
+  shareMessage: (message: string) => void;
+  openPrintPage: () => void;
 }
 
 /** Opens a URL in the phone's dialler, mail, browser or maps app, and says so when it has none. */
@@ -43,4 +20,39 @@ export function useOpenUrl(): (url: string) => void {
     },
     [setToast],
   );
+}
+
+/** The returned function resolves to whether the message was shared, and never rejects. */
+function useShareText(): (message: string) => Promise<boolean> {
+  const { share } = useAppContext().services;
+  const setToast = useSetToast();
+  return async message => {
+    try {
+      return await share.shareText(message);
+    } catch {
+      setToast({ messageKey: 'status.shareFailed' });
+      return false;
+    }
+  };
+}
+
+export function useSheetSharing(sheetIds: string[], lang: Language): SheetSharing {
+  const { services, usage } = useAppContext();
+  const shareText = useShareText();
+  const openUrl = useOpenUrl();
+  const link = buildShareLink(services.publicUrl, sheetIds, lang);
+  return {
+    link,
+    shareMessage: async message => {
+      if (await shareText(message)) usage.trackEvent({ name: 'sheet_shared' });
+    },
+    openPrintPage: () => openUrl(link),
+  };
+}
+
+/** The returned function shares `introduction` followed by the store links. */
+export function useShareApp(): (introduction: string) => void {
+  const { storeUrls } = useAppContext().services;
+  const shareText = useShareText();
+  return introduction => shareText([introduction, ...storeUrls].join('\n'));
 }

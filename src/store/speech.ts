@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { Language } from '../../domain/languages';
 import type { Voice } from '../services/SpeechService';
 import { parseLanguageTag } from '../utils/languageTags';
@@ -32,7 +32,6 @@ export function useSpeech(): Speech {
     setCurrentSegment(undefined);
     speech.stopSpeaking();
   }, [speech]);
-  useEffect(() => stopSpeaking, [stopSpeaking]);
 
   async function speakSegments(segments: SpeechSegment[]): Promise<void> {
     // Listed on every start, because the list is empty until the speech engine is ready.

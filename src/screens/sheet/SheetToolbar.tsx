@@ -1,0 +1,74 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { type Language, NATIVE_LANGUAGE_NAMES } from '../../../domain/languages';
+import { createStyles } from '../../components/appearance';
+import { Chip } from '../../components/Chip';
+import { Dialog } from '../../components/Dialog';
+import { ChevronDown, Languages } from '../../components/icons';
+import { LanguageOptions } from '../../components/LanguageOptions';
+import { layout } from '../../components/layout';
+import { Toggle } from '../../components/Toggle';
+import { SPACE } from '../../components/tokens';
+
+interface SheetToolbarProps {
+  ref: Ref<View>;
+  language: Language;
+  showsFrench: boolean;
+  onChangeLanguage: (language: Language) => void;
+  onChangeShowsFrench: (showsFrench: boolean) => void;
+}
+
+export function SheetToolbar({
+  ref,
+  language,
+  showsFrench,
+  onChangeLanguage,
+  onChangeShowsFrench,
+}: SheetToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function selectLanguage(selectedLanguage: Language): void {
+    setIsChoosing(false);
+    if (selectedLanguage !== language) onChangeLanguage(selectedLanguage);
+  }
+
+  return (
+    <View ref={ref} style={[layout.spread, styles.toolbar]}>
+      <Chip
+        icon={Languages}
+        trailingIcon={ChevronDown}
+        label={NATIVE_LANGUAGE_NAMES[language]}
+        lang={language}
+        aria-label={`${t('sheet.language')}, ${NATIVE_LANGUAGE_NAMES[language]}`}
+        onPress={() => setIsChoosing(true)}
+      />
+      {language !== 'fr' && (
+        <View style={styles.toggle}>
+          <Toggle
+            label={t('sheet.alsoInFrench')}
+            isOn={showsFrench}
+            onChange={onChangeShowsFrench}
+          />
+        </View>
+      )}
+      {isChoosing && (
+        <Dialog title={t('sheet.language')} onClose={() => setIsChoosing(false)}>
+          <LanguageOptions value={language} onSelect={selectLanguage} />
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  toolbar: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    backgroundColor: colors.paper,
+  },
+  // The label wraps beside the language button before the switch moves to a line of its own.
+  toggle: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-end' },
+}));
