@@ -1,16 +1,21 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { renderSVG } from 'uqr';
 import appConfig from '../../app.config.json';
 import { isolateNumberRuns } from '../../domain/bidi';
 import { type Language, LANGUAGES, NATIVE_LANGUAGE_NAMES } from '../../domain/languages';
 import { html, type Html, trustMarkup } from './html';
-import { LOGO, renderIcon } from './icons';
+import { renderIcon } from './icons';
 import type { Page } from './pages';
 import { translateString } from './strings';
 import { buildStylesheet } from './stylesheet';
 import { renderLanguageAttributes } from './text';
 import { renderPrintedTarget } from './tokens';
 
+/** The QR code of a longer link is printed larger, to keep its modules at 0.4 mm or more. */
+const DENSE_QR_CODE_LENGTH = 200;
+const LOGO = trustMarkup(readFileSync(join(__dirname, '../../assets/icon.svg'), 'utf8'));
 const FAVICON_URL = `data:image/svg+xml,${encodeURIComponent(LOGO.markup)}`;
 const STORES: { name: string; url: string | null }[] = [
   { name: 'Google Play', url: appConfig.storeUrls.android },
@@ -40,7 +45,8 @@ function renderLanguageMenu(currentLang: Language): Html {
 }
 
 function renderQrCode(shareLink: string, lang: Language): Html {
-  return html`<div class="qr-code">
+  const isDense = shareLink.length > DENSE_QR_CODE_LENGTH;
+  return html`<div class="qr-code ${isDense && 'dense'}">
     <p>${translateString('handout.scan', lang)} ${renderPrintedTarget(shareLink)}</p>
     ${trustMarkup(renderSVG(shareLink, { pixelSize: 1, border: 4 }))}
   </div>`;

@@ -1,4 +1,3 @@
-import { COLORS } from '../../domain/palette';
 import { html, type Html, trustMarkup } from './html';
 
 // Shapes from Lucide (https://lucide.dev), ISC licence, © Lucide Icons and Contributors.
@@ -32,13 +31,3 @@ export function renderIcon(name: IconName): Html {
   const shapes = trustMarkup(ICON_SHAPES[name]);
   return html`<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">${shapes}</svg>`;
 }
-
-export const LOGO = html`<svg
-  xmlns="http://www.w3.org/2000/svg"
-  viewBox="0 0 32 32"
-  aria-hidden="true"
->
-  <rect width="32" height="32" rx="9" fill="${COLORS.primary}" />
-  <path d="M13 8h9l4 4.5-4 4.5h-9z" fill="${COLORS.accent}" />
-  <rect x="10" y="6" width="3" height="21" rx="1.5" fill="${COLORS.onPrimary}" />
-</svg>`;

@@ -41,6 +41,10 @@
     width: 28mm;
     height: 28mm;
   }
+  .dense svg {
+    width: 42mm;
+    height: 42mm;
+  }
   .printed-target {
     display: block;
     grid-column: 1 / -1;
@@ -64,7 +68,15 @@
   }
   .pair > .french {
     grid-area: 1 / 2;
-    width: 76mm;
+    margin: 0;
+  }
+  .pair > .french,
+  .heading > .french {
+    width: 84mm;
+  }
+  .french + .organiser {
+    grid-column: 2;
+    max-width: 84mm;
     margin: 0;
   }
   .pair:has(> .french) {
@@ -85,15 +97,12 @@
   .provenance {
     break-before: avoid;
   }
-  .sheet ~ .sheet {
-    margin-top: 0;
-    break-before: page;
-  }
 
   h1.pair {
     align-items: center;
   }
   .title {
+    margin: 0;
     padding: 10px 16px;
     border-radius: 12px;
   }
@@ -124,6 +133,12 @@
   }
   .field {
     padding: 6px 0;
+  }
+  .glossary dl {
+    font-size: 0.9em;
+  }
+  .glossary dd {
+    margin: 0;
   }
   .contents .card,
   .glossary .card {

@@ -35,6 +35,10 @@ a {
   color: var(--primary);
   text-underline-offset: 0.2em;
 }
+/* Keeps the groups of a phone number on one line. */
+.body a[href^='tel:'] {
+  display: inline-block;
+}
 a:active,
 summary:active {
   opacity: 0.6;

@@ -37,13 +37,13 @@ function renderSource(source: NonNullable<Sheet['source']>, lang: Language): Htm
 }
 
 function renderProvenance(sheet: Sheet, notices: TranslationNotice[], lang: Language): Html {
-  const date = formatDate(sheet.updatedAt);
+  const updatedOn = translateString('sheet.updatedOn', lang, { date: formatDate(sheet.updatedAt) });
   const noticeLines = notices
     .filter(notice => notice !== 'untranslated')
     .map(notice => html`<p class="pair">${renderStringPair(`notice.${notice}`, lang)}</p>`);
   return html`<footer class="provenance">
     ${noticeLines}
-    <p class="pair">${renderStringPair('sheet.updatedOn', lang, { date })}</p>
+    <p class="pair">${renderText({ text: updatedOn, lang })}</p>
     ${sheet.source && renderSource(sheet.source, lang)}
   </footer>`;
 }

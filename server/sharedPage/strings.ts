@@ -36,6 +36,6 @@ export function translateString(key: StringKey, lang: Language, replace?: object
 }
 
 /** An interface string in `lang` and in French. */
-export function translatePair(key: StringKey, lang: Language, replace?: object): Names {
-  return { [lang]: translateString(key, lang, replace), fr: translateString(key, 'fr', replace) };
+export function translatePair(key: StringKey, lang: Language): Names {
+  return { [lang]: translateString(key, lang), fr: translateString(key, 'fr') };
 }

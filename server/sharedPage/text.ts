@@ -22,6 +22,6 @@ export function renderTextPair(texts: Names, lang: Language): Html {
   return html`${renderText(localized)} ${renderText(localize(texts, 'fr'), 'french')}`;
 }
 
-export function renderStringPair(key: StringKey, lang: Language, replace?: object): Html {
-  return renderTextPair(translatePair(key, lang, replace), lang);
+export function renderStringPair(key: StringKey, lang: Language): Html {
+  return renderTextPair(translatePair(key, lang), lang);
 }
