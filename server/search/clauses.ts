@@ -8,12 +8,12 @@ import type { Token } from './vocabulary';
 
 /** How likely it is that a variant is what the user means. */
 const CONFIDENCE: Record<'knownWord' | 'unknownWord', Record<VariantKind, number>> = {
-  knownWord: { exact: 1, inflection: 0.8, completion: 0.6, oneTypo: 0.3, twoTypos: 0.15 },
+  knownWord: { exact: 1, inflection: 0.75, completion: 0.6, oneTypo: 0.3, twoTypos: 0.15 },
   unknownWord: { exact: 1, inflection: 0.9, completion: 1, oneTypo: 0.9, twoTypos: 0.6 },
 };
 const SYNONYM_CONFIDENCE = 0.8;
 const MIN_LIKELY_CONFIDENCE = 0.5;
-const STOP_WORD_FACTOR = 0.3;
+const STOP_WORD_FACTOR = 0.5;
 /** A shorter prefix has too many completions for their synonyms to be relevant. */
 const MIN_SYNONYM_PREFIX_LENGTH = 4;
 

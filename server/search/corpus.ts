@@ -7,6 +7,7 @@ import {
   type InvertedIndex,
   updateIndex,
 } from './invertedIndex';
+import type { Pause } from './timeSlicing';
 import { Vocabulary } from './vocabulary';
 
 /** Organisers and towns are apart: thousands of them would distort the rarity of French words. */
@@ -55,12 +56,17 @@ export class CorpusBuilder {
   }
 
   /** The result holds the added documents only. */
-  async buildCorpus(): Promise<Corpus> {
+  async buildCorpus(pause: Pause): Promise<Corpus> {
     const { previous, idsByKey, addedByIndex } = this;
     const keptIds = new Set(idsByKey.values());
     const indexes = { ...previous.indexes };
     for (const name of INDEX_NAMES) {
-      indexes[name] = await updateIndex(indexes[name], keptIds, addedByIndex.get(name) ?? []);
+      indexes[name] = await updateIndex(
+        indexes[name],
+        keptIds,
+        addedByIndex.get(name) ?? [],
+        pause,
+      );
       addedByIndex.delete(name);
     }
     return { indexes, idsByKey, idLimit: Math.max(previous.idLimit, this.nextId) };

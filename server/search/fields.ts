@@ -14,7 +14,7 @@ const FIELDS = [
   { name: 'names', weight: 1, typicalLength: 4, lengthEffect: 0.3 },
 ] as const;
 /** BM25's k1. */
-const SATURATION = 1.8;
+const SATURATION = 2;
 const LINK_TARGET_PATTERN = /\]\([^\s()]*\)/g;
 
 type FieldName = (typeof FIELDS)[number]['name'];

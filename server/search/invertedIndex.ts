@@ -1,4 +1,4 @@
-import { yieldWhenDue } from './timeSlicing';
+import type { Pause } from './timeSlicing';
 import type { Token, Vocabulary } from './vocabulary';
 
 const IMPACT_BITS = 8;
@@ -43,6 +43,16 @@ export function getPostings({ offsets, postings }: InvertedIndex, { id }: Token)
   return postings.subarray(offsets[id] ?? 0, offsets[id + 1] ?? 0);
 }
 
+/** The ids of the documents of `postings` for which `isSelected` holds 1. */
+export function selectDocumentIds(postings: Uint32Array, isSelected: Uint8Array): number[] {
+  const ids: number[] = [];
+  for (let index = 0; index < postings.length; index++) {
+    const id = unpackId(postings[index]);
+    if (id < isSelected.length && isSelected[id] === 1) ids.push(id);
+  }
+  return ids;
+}
+
 /** BM25's inverse document frequency, scaled to 0..1 so that indexes of any size compare. */
 export function computeRarity(index: InvertedIndex, matchCount: number): number {
   const computeIdf = (count: number): number =>
@@ -55,6 +65,7 @@ export async function updateIndex(
   previous: InvertedIndex,
   keptIds: ReadonlySet<number>,
   added: AnalyzedDocument[],
+  pause: Pause,
 ): Promise<InvertedIndex> {
   const { vocabulary } = previous;
   const removedIds = new Set(previous.documentIds.filter(id => !keptIds.has(id)));
@@ -66,11 +77,11 @@ export async function updateIndex(
         const posting = previous.postings[index];
         if (!removedIds.has(unpackId(posting))) visit(tokenId, posting);
       }
-      await yieldWhenDue();
+      await pause();
     }
     for (const { id, postings } of added) {
       postings.forEach(posting => visit(unpackId(posting), packPosting(id, unpackImpact(posting))));
-      await yieldWhenDue();
+      await pause();
     }
   }
 

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { type ContentDatabase, getContentVersion } from '../db/database';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
+import { yieldWhenDue } from './timeSlicing';
 
 /** Below the 10 s after which the app abandons a request. */
 const UPDATE_TIMEOUT_MS = 8_000;
@@ -17,6 +18,7 @@ export interface LiveIndex {
 
 export async function createLiveIndex(database: ContentDatabase): Promise<LiveIndex> {
   let indexedVersion = getContentVersion(database);
+  // The first build never yields: no request is waiting, and Fastify's plugin timeout cannot fire.
   let index = await buildSearchIndex(database);
   let pendingUpdate: Promise<void> | undefined;
 
@@ -25,7 +27,7 @@ export async function createLiveIndex(database: ContentDatabase): Promise<LiveIn
   async function updateIndex(): Promise<void> {
     while (isStale()) {
       const version = getContentVersion(database);
-      index = await buildSearchIndex(database, index);
+      index = await buildSearchIndex(database, index, yieldWhenDue);
       indexedVersion = version;
     }
   }

@@ -59,9 +59,9 @@ function findCompletions(index: InvertedIndex, text: string): Variant[] {
     .map(token => createVariant(index, token, 'completion'));
 }
 
-function findCorrections(index: InvertedIndex, text: string): Variant[] {
+function findCorrections(index: InvertedIndex, text: string, budget: number): Variant[] {
   return index.vocabulary
-    .findCorrections(text, getTypoBudget(text))
+    .findCorrections(text, budget)
     .map(({ token, typoCount }) =>
       createVariant(index, token, typoCount === 1 ? 'oneTypo' : 'twoTypos'),
     );
@@ -84,6 +84,7 @@ function expandWord(
     ),
   );
   const isKnown = knownLanguage !== undefined;
+  const typoBudget = isKnown ? Math.min(getTypoBudget(text), isLong ? 1 : 0) : getTypoBudget(text);
 
   const variants = languages.flatMap(language => {
     const index = corpus.indexes[language];
@@ -92,7 +93,7 @@ function expandWord(
     return findExact(index, text).concat(
       isStop ? [] : findInflections(index, spelling, text),
       isPrefix ? findCompletions(index, text) : [],
-      !isStop && (!isKnown || isLong) ? findCorrections(index, text) : [],
+      isStop ? [] : findCorrections(index, text, typoBudget),
     );
   });
 
@@ -100,7 +101,7 @@ function expandWord(
   const nameVariants = findExact(names, text);
   if (variants.length === 0 && nameVariants.length === 0) {
     if (isPrefix) nameVariants.push(...findCompletions(names, text));
-    if (isLong) nameVariants.push(...findCorrections(names, text));
+    if (isLong) nameVariants.push(...findCorrections(names, text, typoBudget));
   }
   return { spelling, text, isStopWord: isStop, isKnown, variants, nameVariants };
 }

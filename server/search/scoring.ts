@@ -54,7 +54,3 @@ export function findHits({ sheets, corpus }: SearchIndex, clauses: Clause[]): Hi
   }
   return hits.filter(hit => hit.score >= minScore);
 }
-
-export function hasLikelyMatch(hit: Hit): boolean {
-  return hit.keywordMask !== ANY_KEYWORD_BIT;
-}

@@ -2,55 +2,61 @@ import type { SearchItem, SearchQuery, SearchResult } from '../../domain/api';
 import { listFailedFilters } from '../../domain/filter';
 import type { Language } from '../../domain/languages';
 import { LIMITS } from '../../domain/limits';
-import { localize, localizeField } from '../../domain/localize';
+import { localize, type LocalizedText } from '../../domain/localize';
 import { buildListItem, type CityCentre } from '../../domain/sheetList';
 import type { ContentDatabase } from '../db/database';
-import { findTranslations } from '../db/sheets';
+import { prepare } from '../db/sqlite';
 import { buildClauses } from './clauses';
 import { findBestLine, highlightPassage, type Passage, shortenPassage } from './excerpts';
 import { findNamedTerms } from './glossary';
-import { createHighlighter, type Highlighter } from './highlights';
+import { collectMatchedSpellings, findHighlights } from './highlights';
 import { selectPage } from './page';
 import { isNonsense, parseQuery } from './queryWords';
-import { findHits, hasLikelyMatch } from './scoring';
+import { findHits } from './scoring';
 import type { IndexedSheet, SearchIndex } from './searchIndex';
 
-/** Looks for a match in the body, then in the French summary and body. */
+/** Extracts in SQL, which is several times faster than parsing all the translations. */
+function readBody(database: ContentDatabase, textId: string, lang: Language): LocalizedText {
+  const select = prepare<string | null>(
+    database,
+    'SELECT translations ->> ? FROM texts WHERE id = ?',
+  );
+  return { text: select.pluck().get(`$.${lang}.body`, textId) ?? '', lang };
+}
+
+/** Looks for a match in the summary and the body, in `lang` and then in French. */
 function findMatchingPassage(
   database: ContentDatabase,
   { record, summaries }: IndexedSheet,
   lang: Language,
-  highlight: Highlighter,
+  spellings: ReadonlySet<string>,
 ): Passage | undefined {
-  const translations = findTranslations(database, record.textId);
-  if (!translations) return undefined;
-  const passageReaders = [
-    () => findBestLine(localizeField(translations, 'body', lang), highlight),
-    () => highlightPassage(localize(summaries, 'fr'), highlight),
-    () => findBestLine(localizeField(translations, 'body', 'fr'), highlight),
-  ];
-  for (const readPassage of passageReaders) {
-    const passage = readPassage();
-    if (passage.matches.length > 0) return passage;
+  for (const language of new Set<Language>([lang, 'fr'])) {
+    const summary = highlightPassage(localize(summaries, language), spellings);
+    if (summary.matches.length > 0) return summary;
+    const line = findBestLine(readBody(database, record.textId, language), spellings);
+    if (line.matches.length > 0) return line;
   }
   return undefined;
 }
 
-/** The excerpt is the summary, unless neither it nor a title shows why the sheet was found. */
+/** The excerpt is the summary, unless it must show a match that the titles do not have. */
 function describeMatches(
   database: ContentDatabase,
   sheet: IndexedSheet,
   lang: Language,
-  highlight: Highlighter,
+  spellings: ReadonlySet<string>,
 ): Pick<SearchItem, 'excerpt' | 'excerptLang' | 'matches'> {
   const { titles } = sheet.record.summary;
-  const title = highlight(localize(titles, lang));
-  const frenchTitle = highlight(localize(titles, 'fr'));
-  let passage = highlightPassage(localize(sheet.summaries, lang), highlight);
-  if (title.length + frenchTitle.length + passage.matches.length === 0) {
-    passage = findMatchingPassage(database, sheet, lang, highlight) ?? passage;
-  }
-  const excerpt = shortenPassage(passage);
+  const title = findHighlights(localize(titles, lang).text, spellings);
+  const frenchTitle = findHighlights(titles.fr, spellings);
+  const hasUnshownMatch = spellings.size > 0 && title.length + frenchTitle.length === 0;
+  const passage = hasUnshownMatch
+    ? findMatchingPassage(database, sheet, lang, spellings)
+    : undefined;
+  const excerpt = shortenPassage(
+    passage ?? highlightPassage(localize(sheet.summaries, lang), spellings),
+  );
   return {
     excerpt: excerpt.text,
     excerptLang: excerpt.lang,
@@ -72,19 +78,15 @@ export function searchSheets(
 
   const clauses = buildClauses(index, words, lang);
   const hits = selectPage(findHits(index, clauses), { filters: query, origin, limit });
+  const documentIds = hits.map(hit => hit.sheet.textDocumentId);
+  const spellingsById = collectMatchedSpellings(clauses, documentIds);
 
-  const alternatives = clauses.flatMap(clause => (clause.isKeyword ? clause.alternatives : []));
-  const likely = alternatives.filter(alternative => alternative.isLikely);
-  const unlikely = alternatives.filter(alternative => !alternative.isLikely);
-  const highlightLikely = createHighlighter(index.corpus, likely);
-  const highlightUnlikely = createHighlighter(index.corpus, unlikely);
-
-  const items = hits.map(hit => {
-    const { summary } = hit.sheet.record;
-    const highlight = hasLikelyMatch(hit) ? highlightLikely : highlightUnlikely;
+  const items = hits.map(({ sheet }) => {
+    const { summary } = sheet.record;
+    const spellings = spellingsById.get(sheet.textDocumentId) ?? new Set();
     return Object.assign(
       buildListItem(summary, lang, origin),
-      describeMatches(database, hit.sheet, lang, highlight),
+      describeMatches(database, sheet, lang, spellings),
       { failedFilters: listFailedFilters(summary, query) },
     );
   });

@@ -15,7 +15,7 @@ import { type Corpus, CorpusBuilder, type Document } from './corpus';
 import { buildGlossary, type Glossary } from './glossary';
 import { computeLookAlikeKey } from './lookAlikes';
 import { buildThesaurus, type Thesaurus } from './synonyms';
-import { yieldWhenDue } from './timeSlicing';
+import type { Pause } from './timeSlicing';
 
 const READ_BATCH_SIZE = 200;
 
@@ -41,18 +41,19 @@ export interface SearchIndex {
 async function readPublishedRecords(
   database: ContentDatabase,
   previousSheets: IndexedSheet[],
+  pause: Pause,
 ): Promise<SummaryRecord[]> {
   const previousRecords = new Map(previousSheets.map(({ record }) => [record.id, record]));
   const records: SummaryRecord[] = [];
   const changedIds: string[] = [];
-  await yieldWhenDue();
+  await pause();
   for (const { id, revision } of listPublishedVersions(database)) {
     const record = previousRecords.get(id);
     if (record?.revision === revision) records.push(record);
     else changedIds.push(id);
   }
   for (let start = 0; start < changedIds.length; start += READ_BATCH_SIZE) {
-    await yieldWhenDue();
+    await pause();
     records.push(...listSummaries(database, changedIds.slice(start, start + READ_BATCH_SIZE)));
   }
   return records;
@@ -78,11 +79,12 @@ function createTopicsReader(
 async function buildThesauri(
   database: ContentDatabase,
   corpus: Corpus,
+  pause: Pause,
 ): Promise<Record<Language, Thesaurus>> {
   const groupsByLanguage = new Map(listSynonymSets(database).map(set => [set.lang, set.groups]));
   const thesauri = {} as Record<Language, Thesaurus>;
   for (const lang of LANGUAGES) {
-    await yieldWhenDue();
+    await pause();
     const { vocabulary } = corpus.indexes[lang];
     thesauri[lang] = buildThesaurus(groupsByLanguage.get(lang) ?? [], vocabulary);
   }
@@ -96,8 +98,9 @@ async function buildThesauri(
 export async function buildSearchIndex(
   database: ContentDatabase,
   previous?: SearchIndex,
+  pause: Pause = () => {},
 ): Promise<SearchIndex> {
-  const records = await readPublishedRecords(database, previous?.sheets ?? []);
+  const records = await readPublishedRecords(database, previous?.sheets ?? [], pause);
   const readTopics = createTopicsReader(database);
   const builder = new CorpusBuilder(previous?.corpus);
   const summariesByTextId = new Map(
@@ -107,7 +110,7 @@ export async function buildSearchIndex(
   const sheets: IndexedSheet[] = [];
 
   for (const record of records) {
-    await yieldWhenDue();
+    await pause();
     const { textId, summary: sheet } = record;
     const newText = summariesByTextId.has(textId) ? undefined : findTranslations(database, textId);
     if (newText) summariesByTextId.set(textId, collectField(newText, 'summary'));
@@ -130,8 +133,8 @@ export async function buildSearchIndex(
     });
   }
 
-  const corpus = await builder.buildCorpus();
-  const thesauri = await buildThesauri(database, corpus);
+  const corpus = await builder.buildCorpus(pause);
+  const thesauri = await buildThesauri(database, corpus, pause);
   const glossary = buildGlossary(listTerms(database), corpus.indexes.fr.vocabulary);
   return { sheets, corpus, thesauri, glossary };
 }

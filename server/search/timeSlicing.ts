@@ -4,7 +4,10 @@ const SLICE_MS = 5;
 
 let sliceEnd = 0;
 
-/** Await this in a long loop: every few milliseconds it lets the event loop answer requests. */
+/** Awaited between the steps of a long computation. */
+export type Pause = () => Promise<void> | void;
+
+/** A `Pause` that lets the event loop answer requests every few milliseconds. */
 export async function yieldWhenDue(): Promise<void> {
   if (performance.now() < sliceEnd) return;
   await setImmediate();

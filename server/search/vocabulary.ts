@@ -14,6 +14,8 @@ export interface Token {
   text: string;
   stem: string;
   isStopWord: boolean;
+  /** The words to highlight for it, as the texts write them. Includes its compounds. */
+  spellings: string[];
 }
 
 /** The tokens of one length. Their masks are in a parallel array, which is fast to scan. */
@@ -29,9 +31,15 @@ function computeLetterMask(text: string): number {
   return mask;
 }
 
-function exceedsBitCount(mask: number, maxBitCount: number): boolean {
-  for (let count = 0; count < maxBitCount; count++) mask &= mask - 1;
-  return mask !== 0;
+/** Whether each mask has at most `budget` bits that the other lacks. */
+function areMasksClose(a: number, b: number, budget: number): boolean {
+  let missing = a & ~b;
+  let extra = b & ~a;
+  for (let count = 0; count < budget; count++) {
+    missing &= missing - 1;
+    extra &= extra - 1;
+  }
+  return (missing | extra) === 0;
 }
 
 /** The parts of a Persian or Pashto compound, which people also type with a space. */
@@ -69,11 +77,11 @@ export class Vocabulary {
     const inflections = this.findByStem(stem);
     if (!inflections.includes(token)) this.tokensByStem.set(stem, inflections.concat(token));
     this.tokensBySpelling.set(copy, token);
+    for (const owner of [token, ...splitCompound(copy).map(part => this.addSpelling(part))]) {
+      // Unlike push, concat reserves no spare capacity.
+      owner.spellings = owner.spellings.concat(copy);
+    }
     return token;
-  }
-
-  findBySpelling(spelling: string): Token | undefined {
-    return this.tokensBySpelling.get(spelling);
   }
 
   findByText(foldedText: string): Token | undefined {
@@ -106,8 +114,7 @@ export class Vocabulary {
     for (const [length, { tokens, letterMasks }] of this.bucketsByLength) {
       if (Math.abs(length - typed.length) > budget) continue;
       for (let index = 0; index < letterMasks.length; index++) {
-        if (exceedsBitCount(mask & ~letterMasks[index], budget)) continue;
-        if (exceedsBitCount(letterMasks[index] & ~mask, budget)) continue;
+        if (!areMasksClose(mask, letterMasks[index], budget)) continue;
         const token = tokens[index];
         const typoCount = countTypos(typed, token.text, budget);
         if (typoCount > 0 && typoCount <= budget) corrections.push({ token, typoCount });
@@ -117,7 +124,13 @@ export class Vocabulary {
   }
 
   private createToken(text: string, stem: string): Token {
-    const token = { id: this.size, text, stem, isStopWord: isStopWord(text, this.lang) };
+    const token = {
+      id: this.size,
+      text,
+      stem,
+      isStopWord: isStopWord(text, this.lang),
+      spellings: [],
+    };
     const bucket = getOrCreate(this.bucketsByLength, text.length, () => ({
       tokens: [],
       letterMasks: [],
