@@ -1,4 +1,4 @@
 <resources>
     <color name="paper">#101B1C</color>
-    <color name="text_cursor">#D8ECE8</color>
+    <color name="text_cursor">#8AD3C9</color>
 </resources>
