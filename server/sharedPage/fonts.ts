@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-const FONT_DIRECTORY = join(__dirname, '../../assets/fonts');
+const FONT_DIRECTORY = join(__dirname, '../../assets/web-fonts');
 const FONT_PREFIX = '/fonts/';
 const FONT_FAMILIES = ['NotoSans', 'Vazirmatn', 'NotoSansEthiopic'];
 const FONT_WEIGHTS = { Regular: 400, Bold: 700 };
@@ -19,7 +19,7 @@ const FONT_FACES = FONT_FAMILIES.flatMap(family =>
   Object.entries(FONT_WEIGHTS).map(([weightName, weight]) => ({
     family,
     weight,
-    path: buildFontPath(`${family}-${weightName}.ttf`),
+    path: buildFontPath(`${family}-${weightName}.woff2`),
   })),
 );
 
@@ -38,6 +38,7 @@ export async function fontRoutes(app: FastifyInstance): Promise<void> {
     root: FONT_DIRECTORY,
     prefix: FONT_PREFIX,
     wildcard: false,
+    globIgnore: ['README.md'],
     decorateReply: false,
     maxAge: '1y',
     immutable: true,

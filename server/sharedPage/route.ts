@@ -1,10 +1,8 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import * as v from 'valibot';
-import { idSchema, type Sheet } from '../../domain/content';
+import type { Sheet } from '../../domain/content';
 import { createTermMatcher } from '../../domain/glossary';
 import { isLanguage } from '../../domain/languages';
-import { LIMITS } from '../../domain/limits';
-import { buildShareLink } from '../../domain/shareLinks';
+import { buildShareLink, parseSheetIds } from '../../domain/shareLinks';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { listTerms } from '../db/records';
 import { findSheet } from '../db/sheets';
@@ -20,13 +18,6 @@ export interface SharedPageOptions {
 }
 
 type PageRequest = FastifyRequest<{ Params: { '*': string }; Querystring: { lang?: unknown } }>;
-
-const sheetIdsSchema = v.pipe(
-  v.string(),
-  v.transform(path => [...new Set(path.replace(/\/$/, '').split(','))]),
-  v.maxLength(LIMITS.handoutSize),
-  v.array(idSchema),
-);
 
 function findPublishedSheet(database: ContentDatabase, id: string): Sheet | undefined {
   const sheet = findSheet(database, id);
@@ -61,11 +52,10 @@ export async function sharedPageRoutes(
   const handlePageRequest = ({ params, query }: PageRequest, reply: FastifyReply): void => {
     // A link whose language was cut off still opens: the page has a language menu.
     const lang = isLanguage(query.lang) ? query.lang : 'fr';
-    const result = v.safeParse(sheetIdsSchema, params['*']);
-    if (!result.success) {
+    const ids = parseSheetIds(params['*']);
+    if (!ids) {
       return sendDocument(reply, 400, renderDocument(buildInvalidLinkPage(lang), publicUrl));
     }
-    const ids = result.output;
     const sheets = readSnapshot(database, () => ids.map(id => findPublishedSheet(database, id)));
     const page = buildSheetsPage(sheets, lang, getGlossary());
     const document = renderDocument(page, publicUrl, buildShareLink(publicUrl, ids, lang));

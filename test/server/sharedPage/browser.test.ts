@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { chromium } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
+import { findChromium } from '../../../dev/chromium';
 import { LANGUAGES } from '../../../domain/languages';
 import { buildSheet, buildTranslation } from '../../fixtures/builders';
 import { createPageServer } from './pageServer';
@@ -19,7 +20,7 @@ beforeAll(async () => {
   server.importStarterGuide();
   await server.app.listen({ host: '127.0.0.1', port: 0 });
   browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
 });
 
@@ -167,7 +168,7 @@ describe('requests', () => {
     page.on('request', request => urls.push(request.url().replace(/\?.*/, '')));
     await openLink('social-housing', lang);
     const expectedUrls = families
-      .flatMap(family => [`${family}-Bold.ttf`, `${family}-Regular.ttf`])
+      .flatMap(family => [`${family}-Bold.woff2`, `${family}-Regular.woff2`])
       .map(fileName => `${server.app.listeningOrigin}/fonts/${fileName}`);
     expect(urls.slice(1).sort()).toEqual(expectedUrls);
   });

@@ -215,7 +215,7 @@ describe('headers', () => {
   it('let a browser keep a font for a year', async () => {
     const [, fontPath] = /url\("([^"]+)"\)/.exec(await renderSheetPage({}));
     expect((await server.app.inject(fontPath)).headers).toMatchObject({
-      'content-type': 'font/ttf',
+      'content-type': 'font/woff2',
       'cache-control': 'public, max-age=31536000, immutable',
     });
   });
