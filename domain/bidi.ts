@@ -8,8 +8,9 @@ const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' } as const;
 export const LATIN_ALPHANUMERIC = '0-9A-Za-zÀ-ÖØ-öø-ÿŒœŸ';
 
 const LATIN_WORD = `[${LATIN_ALPHANUMERIC}]+`;
-// A full stop or colon followed by a space ends the run, because it may end the sentence.
-const WORD_SEPARATOR = `(?:,?[ \u00a0\u202f]|[-–'’.,:/@_?=&#%+]+)`;
+// A full stop followed by a space ends the run, unless it closes one of an address's abbreviations.
+const ABBREVIATION_END = '(?<= (?:[Aa]v|[Bb]d|[Pp]l|[Bb]ât))[.] ';
+const WORD_SEPARATOR = `(?:${ABBREVIATION_END}| [-–] |,?[ \u00a0\u202f]|[-–'’.,:/@_?=&#%+]+)`;
 const LATIN_RUN_PATTERN = new RegExp(`\\+?${LATIN_WORD}(?:${WORD_SEPARATOR}${LATIN_WORD})*`, 'g');
 
 export function isolateLeftToRight(text: string): string {

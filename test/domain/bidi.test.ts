@@ -6,6 +6,8 @@ describe('isolateNumberRuns', () => {
     ['ar', 'هاتف ', '01 99 00 12 34'],
     ['ps', 'تلیفون ', '+33 1 99 00 12 34'],
     ['ar', 'العنوان ', '12 rue des Lilas, 69100 Villeurbanne'],
+    ['ar', 'العنوان ', '12 av. des Lilas, 69100 Villeurbanne'],
+    ['ar', 'العنوان ', '12 rue des Lilas - 69100 Villeurbanne'],
     ['fa', 'تاریخ ', '06/03/2025'],
     ['fa', 'تلفن ', '01\u00a099\u00a000\u00a012\u00a034'],
   ])('in %s, after "%s", isolates "%s" as one run', (lang, prefix, run) => {

@@ -8,6 +8,9 @@ describe('buildPhoneUrl', () => {
     ['+33 (0)1 99 00 12 34', 'tel:+33199001234'],
     ['115', 'tel:115'],
     ['39 49 (gratuit)', 'tel:3949'],
+    ['115 24h/24', 'tel:115'],
+    ['3919 7j/7', 'tel:3919'],
+    ['De 10h à 12h : 01 99 00 12 34', 'tel:0199001234'],
     ['116 006', 'tel:116006'],
   ])('converts "%s" to %s', (phone, expectedUrl) => {
     expect(buildPhoneUrl(phone)).toBe(expectedUrl);
@@ -21,9 +24,12 @@ describe('buildPhoneUrl', () => {
     expect(buildPhoneUrl('\u206601 99 00 12 34\u2069')).toBe('tel:0199001234');
   });
 
-  it.each(['', 'sur place', '01 99 00 12', '01 99 00 12 34 56'])('refuses "%s"', phone => {
-    expect(buildPhoneUrl(phone)).toBeUndefined();
-  });
+  it.each(['', 'sur place', '01 99 00', '01 99 00 12', '01 99 00 12 34 56'])(
+    'refuses "%s"',
+    phone => {
+      expect(buildPhoneUrl(phone)).toBeUndefined();
+    },
+  );
 });
 
 describe('buildEmailUrl', () => {
