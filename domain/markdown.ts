@@ -1,5 +1,5 @@
 import MarkdownIt from 'markdown-it';
-import { isolateNumberRuns } from './bidi';
+import { applyTypography } from './typography';
 import type { TermMatcher } from './glossary';
 import type { Language } from './languages';
 import type { LocalizedText } from './localize';
@@ -47,7 +47,7 @@ function annotateInlineTokens(state: CoreState, tokens: Token[]): Token[] {
     if (token.type === 'link_close') isInsideLink = false;
     // An image is reduced to its alternative text: loading it would contact a third party.
     if (token.type !== 'text' && token.type !== 'image') return [token];
-    const text = isolateNumberRuns(token.content, lang);
+    const text = applyTypography(token.content, lang);
     return matchTerms && !isInsideLink
       ? tokenizeTerms(state, text, matchTerms)
       : [createTextToken(state, text)];

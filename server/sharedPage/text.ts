@@ -1,4 +1,4 @@
-import { isolateNumberRuns } from '../../domain/bidi';
+import { applyTypography } from '../../domain/typography';
 import type { Names } from '../../domain/content';
 import { getDirection, type Language } from '../../domain/languages';
 import { localize, type LocalizedText } from '../../domain/localize';
@@ -11,7 +11,7 @@ export function renderLanguageAttributes(lang: Language): Html {
 
 /** Plain text in the direction and font of its own language. */
 export function renderText({ text, lang }: LocalizedText, className = 'text'): Html {
-  const content = isolateNumberRuns(text, lang);
+  const content = applyTypography(text, lang);
   return html`<span class="${className}" ${renderLanguageAttributes(lang)}>${content}</span>`;
 }
 
