@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { getDirectionMark, isolateNumberRuns } from '../../domain/bidi';
+import { getDirectionMark } from '../../domain/bidi';
 import { getDirection, type Language } from '../../domain/languages';
+import { applyTypography } from '../../domain/typography';
 import { useColors, useInterfaceLanguage } from './appearance';
 import { type ColorName, getFontFamily, TEXT_VARIANTS, type TextVariant } from './tokens';
 
@@ -14,6 +15,9 @@ export interface AppTextProps extends TextProps {
   isCentred?: boolean;
   headingLevel?: 1 | 2 | 3;
 }
+
+/** Titles stop growing here, as the systems' own do, so that their words still fit the screen. */
+const MAX_FONT_SIZE = 36;
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
@@ -47,6 +51,7 @@ export function AppText({
     <Text
       {...languageProps.attributes}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize}
       {...textProps}
       style={[
         variantStyles[variant],
@@ -58,7 +63,7 @@ export function AppText({
     >
       {/* Android takes a paragraph's direction from its first strong letter. */}
       {Platform.OS === 'android' && getDirectionMark(language)}
-      {typeof children === 'string' ? isolateNumberRuns(children, language) : children}
+      {typeof children === 'string' ? applyTypography(children, language) : children}
     </Text>
   );
 }

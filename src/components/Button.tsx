@@ -44,6 +44,7 @@ export function Button({
 
 const useStyles = createStyles(colors => ({
   button: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { buildEmailUrl, buildPhoneUrl, buildWebsiteUrl } from '../../domain/contactLinks';
-import type { Contact } from '../../domain/content';
+import type { Sheet } from '../../domain/content';
+import { hasCoordinates } from '../../domain/distance';
 import { buildDirectionsUrl } from '../utils/directionsUrl';
 import { useColors } from './appearance';
 import { AppText } from './AppText';
@@ -12,11 +13,19 @@ import { DirectionBox } from './DirectionBox';
 import { Icon } from './Icon';
 import { Clock, Globe, Mail, MapPin, Navigation, Phone } from './icons';
 import { layout } from './layout';
+import { SPACE } from './tokens';
 
 interface ContactCardProps {
-  organiser: string | undefined;
-  contact: Contact;
+  sheet: Sheet;
   onOpenUrl: (url: string) => void;
+}
+
+/** An address that is only a postal code and a town would lead to the town's centre. */
+function getDestination(sheet: Sheet): string | undefined {
+  const address = sheet.contact?.address;
+  const hasStreet = address && !/^\d{5} [^,]+$/.test(address);
+  if (hasStreet) return address;
+  return hasCoordinates(sheet) ? `${sheet.lat},${sheet.lng}` : undefined;
 }
 
 function getHostName(website: string): string {
@@ -24,13 +33,14 @@ function getHostName(website: string): string {
 }
 
 export const ContactCard = memo(function ContactCard({
-  organiser,
-  contact,
+  sheet,
   onOpenUrl,
 }: ContactCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { address, phone, email, website, hours } = contact;
+  const { address, phone, email, website, hours } = sheet.contact ?? {};
+  const { organiser } = sheet;
+  const destination = getDestination(sheet);
 
   const details = [
     { name: 'address', icon: MapPin, text: address },
@@ -44,7 +54,7 @@ export const ContactCard = memo(function ContactCard({
     {
       label: t('contact.directions'),
       icon: Navigation,
-      url: address && buildDirectionsUrl(address, Platform.OS),
+      url: destination && buildDirectionsUrl(destination, Platform.OS),
     },
     { label: t('contact.email'), icon: Mail, url: email && buildEmailUrl(email) },
     { label: t('contact.website'), icon: Globe, url: website && buildWebsiteUrl(website) },
@@ -52,7 +62,7 @@ export const ContactCard = memo(function ContactCard({
   if (details.length === 0) return null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <DirectionBox lang="fr" style={layout.stack}>
         {organiser ? (
           <AppText lang="fr" variant="body" isBold>
@@ -86,3 +96,5 @@ export const ContactCard = memo(function ContactCard({
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ card: { gap: SPACE.lg, paddingBottom: SPACE.lg } });

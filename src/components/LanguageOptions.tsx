@@ -12,10 +12,11 @@ import { Touchable } from './Touchable';
 interface LanguageOptionsProps {
   value: Language | undefined;
   onSelect: (language: Language) => void;
+  isCompact?: boolean;
 }
 
 /** The eight languages, each in its own script and named in the interface language. */
-export function LanguageOptions({ value, onSelect }: LanguageOptionsProps): ReactNode {
+export function LanguageOptions({ value, onSelect, isCompact }: LanguageOptionsProps): ReactNode {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
   const interfaceLanguage = useInterfaceLanguage();
@@ -28,7 +29,12 @@ export function LanguageOptions({ value, onSelect }: LanguageOptionsProps): Reac
             role="radio"
             aria-checked={language === value}
             onPress={() => onSelect(language)}
-            style={[cardStyles.card, styles.option, language === value && cardStyles.selected]}
+            style={[
+              cardStyles.card,
+              styles.option,
+              isCompact && styles.compactOption,
+              language === value && cardStyles.selected,
+            ]}
           >
             <AppText lang={language} variant="body" isBold isCentred>
               {NATIVE_LANGUAGE_NAMES[language]}
@@ -51,6 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 0,
     paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.sm,
   },
+  compactOption: { paddingVertical: 2 },
 });

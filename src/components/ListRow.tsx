@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useThemeColors } from './appearance';
+import { useColors, useIsLargeText, useThemeColors } from './appearance';
 import { useCardStyles } from './Card';
 import { Icon } from './Icon';
 import { Check, ChevronRight, type LucideIcon } from './icons';
@@ -22,6 +22,8 @@ export function ListRow({ icon, themeId, isSelected, onPress, children }: ListRo
   const cardStyles = useCardStyles();
   const colors = useColors();
   const { tint, ink } = useThemeColors(themeId);
+  // Large text needs the whole width, so the decorative icons give way.
+  const showsIcons = !useIsLargeText();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -29,11 +31,15 @@ export function ListRow({ icon, themeId, isSelected, onPress, children }: ListRo
       onPress={onPress}
       style={[cardStyles.card, layout.row, styles.row, isSelected && cardStyles.selected]}
     >
-      <View style={[styles.badge, { backgroundColor: tint }]}>
-        <Icon icon={icon} size={22} color={ink} />
-      </View>
+      {showsIcons && (
+        <View style={[styles.badge, { backgroundColor: tint }]}>
+          <Icon icon={icon} size={22} color={ink} />
+        </View>
+      )}
       <View style={layout.fill}>{children}</View>
-      <Icon icon={isSelected ? Check : ChevronRight} size={20} color={colors.mutedInk} />
+      {(showsIcons || isSelected) && (
+        <Icon icon={isSelected ? Check : ChevronRight} size={20} color={colors.mutedInk} />
+      )}
     </Touchable>
   );
 }

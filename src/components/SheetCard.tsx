@@ -117,6 +117,6 @@ export function SheetCard({
 
 const styles = StyleSheet.create({
   details: { rowGap: SPACE.xs, alignContent: 'center' },
-  besideAction: { minHeight: TOUCH_TARGET - SPACE.sm, paddingEnd: TOUCH_TARGET },
+  besideAction: { minHeight: TOUCH_TARGET - SPACE.xs, paddingEnd: TOUCH_TARGET },
   action: { position: 'absolute', end: SPACE.sm, bottom: SPACE.sm },
 });

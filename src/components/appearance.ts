@@ -5,7 +5,7 @@ import { COLORS, getThemeColors, type ThemeColors } from '../../domain/palette';
 import { type Colors, DARK_COLORS } from './tokens';
 
 /** Below this width, in points at the default text size, two tiles no longer fit side by side. */
-const MIN_TWO_COLUMN_WIDTH = 300;
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 export const InterfaceLanguageContext = createContext<Language>('fr');
 export const DarkModeContext = createContext(false);

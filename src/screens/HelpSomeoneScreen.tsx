@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { AppText } from '../components/AppText';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
 import { AgeOptions, LevelOptions } from '../components/ChoiceOptions';
-import { GroupHeading, ScreenHeading } from '../components/Headings';
-import { HeartHandshake, MapPin } from '../components/icons';
+import { GroupHeading } from '../components/Headings';
+import { ChevronDown, HeartHandshake, MapPin, ShieldCheck } from '../components/icons';
 import { LanguageOptions } from '../components/LanguageOptions';
 import { layout } from '../components/layout';
-import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
 import { useStartMeeting } from '../store/meeting';
 import { useProfile } from '../store/profile';
 import type { Audience } from '../utils/audience';
@@ -29,6 +29,7 @@ export function HelpSomeoneScreen(): ReactNode {
   const [person, setPerson] = useState<Partial<Audience>>({ cityCode, cityName });
   const updatePerson = (changes: Partial<Audience>): void => setPerson({ ...person, ...changes });
   const { dialog, editField } = useAudienceDialog(person, updatePerson);
+  const cityLabel = person.cityName ?? t('field.notSet');
 
   function startAndGoHome(): void {
     if (!person.language) return;
@@ -38,6 +39,7 @@ export function HelpSomeoneScreen(): ReactNode {
 
   return (
     <Screen
+      title={t('meeting.title')}
       footer={
         <Button
           icon={HeartHandshake}
@@ -47,20 +49,23 @@ export function HelpSomeoneScreen(): ReactNode {
         />
       }
     >
-      <ScrollView contentContainerStyle={layout.content}>
-        <ScreenHeading>{t('meeting.title')}</ScreenHeading>
-        <AppText color="mutedInk">{t('meeting.hint')}</AppText>
+      <ScrollView contentContainerStyle={[layout.listItem, layout.stack]}>
         <GroupHeading>{t('meeting.language')}</GroupHeading>
         <LanguageOptions
+          isCompact
           value={person.language}
           onSelect={language => updatePerson({ language })}
         />
-        <GroupHeading>{t('field.city')}</GroupHeading>
-        <ListRow icon={MapPin} onPress={() => editField('city')}>
-          <AppText isBold={person.cityName !== undefined}>
-            {person.cityName ?? t('results.chooseCity')}
-          </AppText>
-        </ListRow>
+        <View style={layout.spread}>
+          <GroupHeading>{t('field.city')}</GroupHeading>
+          <Chip
+            icon={MapPin}
+            trailingIcon={ChevronDown}
+            label={cityLabel}
+            aria-label={`${t('field.city')}, ${cityLabel}`}
+            onPress={() => editField('city')}
+          />
+        </View>
         <GroupHeading>{t('field.age')}</GroupHeading>
         <AgeOptions
           isCompact
@@ -75,6 +80,7 @@ export function HelpSomeoneScreen(): ReactNode {
             updatePerson({ frenchLevel: toggleValue(person.frenchLevel, chosen) })
           }
         />
+        <Notice icon={ShieldCheck} text={t('meeting.hint')} isQuiet />
         <GroupHeading>{t('guide.title')}</GroupHeading>
         <OfflineGuideCard cityCode={person.cityCode} />
       </ScrollView>

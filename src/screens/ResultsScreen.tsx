@@ -109,9 +109,9 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
             <GroupHeading>{formatGroupTitle(t, group.scope, group.areaName)}</GroupHeading>
           </View>
         )}
-        renderItem={({ item }) => (
+        renderItem={({ item, section: { group } }) => (
           <View style={layout.listItem}>
-            <ResultCard sheet={item} />
+            <ResultCard sheet={item} hidesArea={item.areaName === group.areaName} />
           </View>
         )}
         renderSectionFooter={({ section: { group } }) => (

@@ -5,7 +5,7 @@ import { getDepartmentCode } from '../../../domain/cityCodes';
 import type { CityPoint } from '../../../domain/cityTable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Info, LocateFixed, MapPin, WifiOff } from '../../components/icons';
+import { Info, LocateFixed, MapPin, ShieldCheck, WifiOff } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
@@ -97,12 +97,15 @@ export function CityPicker({ onSelect }: CityPickerProps): ReactNode {
         </>
       )}
       {locator.isAvailable && locator.progress === undefined && (
-        <Button
-          variant="outlined"
-          icon={LocateFixed}
-          label={t('city.useLocation')}
-          onPress={showNearbyCities}
-        />
+        <>
+          <Button
+            variant="outlined"
+            icon={LocateFixed}
+            label={t('city.useLocation')}
+            onPress={showNearbyCities}
+          />
+          <Notice icon={ShieldCheck} text={t('city.locationHint')} isQuiet />
+        </>
       )}
     </>
   );

@@ -13,6 +13,8 @@ import { useSetToast, useToast } from '../../store/toast';
 interface ScreenProps {
   /** False on the first screen of a stack, which has no top bar. */
   hasBackButton?: boolean;
+  /** Shown in the top bar, for a screen that has no room for a heading of its own. */
+  title?: string;
   /** Tints the top bar. */
   themeId?: string;
   actions?: ReactNode;
@@ -39,6 +41,7 @@ function ScreenToast(): ReactNode {
 /** The frame of every screen. The toast and the footer take room, so they never cover content. */
 export function Screen({
   hasBackButton = true,
+  title,
   themeId,
   actions,
   footer,
@@ -55,7 +58,11 @@ export function Screen({
   return (
     <View style={[layout.fill, padding]}>
       <View style={{ paddingTop: insets.top, backgroundColor: themeId && tint }}>
-        {hasBackButton && <TopBar onBack={navigation.goBack}>{actions}</TopBar>}
+        {hasBackButton && (
+          <TopBar title={title} onBack={navigation.goBack}>
+            {actions}
+          </TopBar>
+        )}
       </View>
       <View style={layout.fill}>{children}</View>
       <ScreenToast />

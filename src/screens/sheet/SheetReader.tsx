@@ -5,13 +5,13 @@ import { ScrollView, View } from 'react-native';
 import type { Sheet } from '../../../domain/content';
 import type { Language } from '../../../domain/languages';
 import { collectField } from '../../../domain/localize';
+import { useIsLargeText } from '../../components/appearance';
 import { BilingualText } from '../../components/BilingualText';
 import { Button } from '../../components/Button';
 import { ContactCard } from '../../components/ContactCard';
 import { Check, Plus } from '../../components/icons';
 import { layout } from '../../components/layout';
 import { TitleBlock } from '../../components/TitleBlock';
-import { useIsLargeText } from '../../components/appearance';
 import { useTerms } from '../../store/catalogue';
 import type { Content } from '../../store/content/useResources';
 import type { FavouriteToggle } from '../../store/favourites';
@@ -145,13 +145,7 @@ export function SheetReader({
               spokenSectionIndex={currentSegment?.sectionIndex}
               rowViews={position.rowViews}
             />
-            {sheet.contact && (
-              <ContactCard
-                organiser={sheet.organiser}
-                contact={sheet.contact}
-                onOpenUrl={openUrl}
-              />
-            )}
+            <ContactCard sheet={sheet} onOpenUrl={openUrl} />
             <SheetSource sheet={sheet} />
             <RefreshButton status={content} hasLabel />
           </View>

@@ -67,6 +67,9 @@ const useStyles = createStyles(colors => ({
   toolbar: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
+    marginBottom: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.paper,
   },
   // The label wraps beside the language button before the switch moves to a line of its own.
