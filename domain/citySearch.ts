@@ -1,31 +1,23 @@
 import type { City } from './content';
 
-export const MAX_CITY_RESULTS = 20;
+const MAX_CITY_RESULTS = 20;
 /** A shorter query matches whole names only, which keeps the commune "Y" reachable. */
 export const MIN_PREFIX_LENGTH = 2;
 
-const RANKS = { exact: 0, prefix: 1, partial: 2 } as const;
+const RANKS = { exact: 0, prefix: 1, partial: 2, none: 3 } as const;
 const ARTICLES = ['le', 'la', 'les', 'l'];
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
   ['ste', 'sainte'],
 ]);
 
-export type SearchableCity = Pick<
-  City,
-  'inseeCode' | 'name' | 'formerNames' | 'postalCodes' | 'population'
->;
-
-/** A folded spelling without spaces, and the rank of a query that equals it or only starts it. */
-interface CityKey {
-  text: string;
-  equalRank: number;
-  prefixRank: number;
-}
-
-export interface IndexedCity<Item extends SearchableCity> {
-  city: Item;
-  keys: CityKey[];
+/** Each of the last four fields lists folded keys between spaces, as in " lehavre havre ". */
+export interface IndexedCity extends Pick<City, 'inseeCode' | 'population'> {
+  nameKeys: string;
+  formerNameKeys: string;
+  /** Current and former names, from each word after the first. */
+  suffixKeys: string;
+  postalKeys: string;
 }
 
 /** One interpretation of a query. An empty field matches every city. */
@@ -65,23 +57,35 @@ export function foldCityName(name: string): string {
   return normalizeOrdinal(joinWords(splitWords(name)));
 }
 
-/** One key from each word of `name` to its end. */
-function listNameKeys(name: string, equalRank: number, prefixRank: number): CityKey[] {
+/** One key from each word of `name` to its end. Without its article, a name is still whole. */
+function listNameKeys(name: string): { whole: string[]; suffixes: string[] } {
   const words = splitWords(name);
-  const firstWordIndex = ARTICLES.includes(words[0]) ? 1 : 0;
-  return words.map((_, index) => {
-    const text = normalizeOrdinal(joinWords(words.slice(index)));
-    return index <= firstWordIndex
-      ? { text, equalRank, prefixRank }
-      : { text, equalRank: RANKS.partial, prefixRank: RANKS.partial };
-  });
+  const keys = words.map((_, index) => normalizeOrdinal(joinWords(words.slice(index))));
+  const wholeCount = ARTICLES.includes(words[0]) ? 2 : 1;
+  return { whole: keys.slice(0, wholeCount), suffixes: keys.slice(wholeCount) };
 }
 
-export function indexCity<Item extends SearchableCity>(city: Item): IndexedCity<Item> {
-  const keys = listNameKeys(city.name, RANKS.exact, RANKS.prefix).concat(
-    city.formerNames.flatMap(name => listNameKeys(name, RANKS.prefix, RANKS.partial)),
-  );
-  return { city, keys };
+function joinKeys(keys: string[]): string {
+  return ['', ...keys, ''].join(' ');
+}
+
+export function indexCity(city: City): IndexedCity {
+  const current = listNameKeys(city.name);
+  const former = city.formerNames.map(listNameKeys);
+  return {
+    inseeCode: city.inseeCode,
+    population: city.population,
+    nameKeys: joinKeys(current.whole),
+    formerNameKeys: joinKeys(former.flatMap(({ whole }) => whole)),
+    suffixKeys: joinKeys([current, ...former].flatMap(({ suffixes }) => suffixes)),
+    postalKeys: joinKeys(city.postalCodes),
+  };
+}
+
+export function listCityKeys(city: IndexedCity): string[] {
+  return (city.nameKeys + city.formerNameKeys + city.suffixKeys + city.postalKeys)
+    .trim()
+    .split(/ +/);
 }
 
 export function parseCityQuery(query: string): CityPattern[] {
@@ -102,43 +106,39 @@ export function parseCityQuery(query: string): CityPattern[] {
   return patterns;
 }
 
-/** Lower is better; Infinity when the city does not match. */
-function computeRank(
-  { city, keys }: IndexedCity<SearchableCity>,
-  { name, postalPrefix }: CityPattern,
-): number {
-  if (postalPrefix && !city.postalCodes.some(code => code.startsWith(postalPrefix))) {
-    return Infinity;
-  }
-  if (!name) return RANKS.exact;
-  let rank = Infinity;
-  for (const key of keys) {
-    if (!key.text.startsWith(name)) continue;
-    if (key.text === name) rank = Math.min(rank, key.equalRank);
-    else if (name.length >= MIN_PREFIX_LENGTH) rank = Math.min(rank, key.prefixRank);
-  }
-  return rank;
+function createRanker({ name, postalPrefix }: CityPattern): (city: IndexedCity) => number {
+  const wholeKey = ` ${name} `;
+  const keyStart = name.length >= MIN_PREFIX_LENGTH ? ` ${name}` : wholeKey;
+  const postalStart = ` ${postalPrefix}`;
+  return ({ nameKeys, formerNameKeys, suffixKeys, postalKeys }) => {
+    if (postalPrefix && !postalKeys.includes(postalStart)) return RANKS.none;
+    if (!name) return RANKS.exact;
+    if (nameKeys.includes(keyStart))
+      return nameKeys.includes(wholeKey) ? RANKS.exact : RANKS.prefix;
+    if (formerNameKeys.includes(keyStart))
+      return formerNameKeys.includes(wholeKey) ? RANKS.prefix : RANKS.partial;
+    return suffixKeys.includes(keyStart) ? RANKS.partial : RANKS.none;
+  };
 }
 
-export function rankCities<Item extends SearchableCity>(
-  candidates: Iterable<IndexedCity<Item>>,
+export function compareBySize(a: IndexedCity, b: IndexedCity): number {
+  return b.population - a.population || (a.inseeCode < b.inseeCode ? -1 : 1);
+}
+
+export function rankCities<Item extends IndexedCity>(
+  candidates: Iterable<Item>,
   patterns: CityPattern[],
 ): Item[] {
-  const matches: { city: Item; rank: number }[] = [];
+  const rankers = patterns.map(createRanker);
+  const matchesByRank: Item[][] = [[], [], []];
   for (const candidate of candidates) {
-    let rank = Infinity;
-    for (const pattern of patterns) rank = Math.min(rank, computeRank(candidate, pattern));
-    if (rank < Infinity) matches.push({ city: candidate.city, rank });
+    let rank: number = RANKS.none;
+    for (const getRank of rankers) rank = Math.min(rank, getRank(candidate));
+    if (rank !== RANKS.none) matchesByRank[rank].push(candidate);
   }
-  return matches
-    .sort(
-      (a, b) =>
-        a.rank - b.rank ||
-        b.city.population - a.city.population ||
-        (a.city.inseeCode < b.city.inseeCode ? -1 : 1),
-    )
-    .slice(0, MAX_CITY_RESULTS)
-    .map(({ city }) => city);
+  return matchesByRank
+    .flatMap(matches => matches.sort(compareBySize).slice(0, MAX_CITY_RESULTS))
+    .slice(0, MAX_CITY_RESULTS);
 }
 
 /**
@@ -146,5 +146,6 @@ export function rankCities<Item extends SearchableCity>(
  * with the query, then matches on a later word; within each, the largest city comes first.
  */
 export function searchCities(cities: readonly City[], query: string): City[] {
-  return rankCities(cities.map(indexCity), parseCityQuery(query));
+  const candidates = cities.map(city => ({ ...indexCity(city), city }));
+  return rankCities(candidates, parseCityQuery(query)).map(({ city }) => city);
 }

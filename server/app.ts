@@ -11,6 +11,7 @@ import { contentRoutes } from './routes/content';
 import { eventRoutes } from './routes/events';
 import { guideRoutes } from './routes/guide';
 import { sheetRoutes } from './routes/sheets';
+import { searchRoutes } from './search/route';
 import type { Settings } from './settings';
 
 const MAX_BODY_BYTES = 8192;
@@ -35,6 +36,8 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
     frameworkErrors: handleError,
     // A request that arrives on an open connection during shutdown is still answered.
     return503OnClosing: false,
+    // Indexing a large guide for search takes longer than the default of 10 s.
+    pluginTimeout: 0,
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
@@ -52,6 +55,7 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
   app.register(cityRoutes, { database });
   app.register(sheetRoutes, { database, catalogue });
   app.register(guideRoutes, { database, catalogue });
+  app.register(searchRoutes, { database });
   app.register(eventRoutes, { databasePath: settings.eventsDatabasePath });
   return app;
 }

@@ -1,11 +1,13 @@
 import {
+  compareBySize,
   indexCity,
   type IndexedCity,
+  listCityKeys,
   MIN_PREFIX_LENGTH,
   parseCityQuery,
   rankCities,
-  type SearchableCity,
 } from '../../domain/citySearch';
+import type { City } from '../../domain/content';
 import { groupBy } from '../collections';
 
 function getPrefix(text: string): string {
@@ -14,14 +16,12 @@ function getPrefix(text: string): string {
 
 /** Gives the results of `searchCities`, ranking only cities with a key that starts as the query. */
 export class CityIndex {
-  private readonly citiesByPrefix: Map<string, IndexedCity<SearchableCity>[]>;
+  private readonly citiesByPrefix: Map<string, IndexedCity[]>;
 
-  constructor(cities: readonly SearchableCity[]) {
-    // Largest first, which leaves `rankCities` little to sort.
-    const indexedCities = cities.toSorted((a, b) => b.population - a.population).map(indexCity);
-    this.citiesByPrefix = groupBy(indexedCities, ({ city, keys }) =>
-      [...keys.map(({ text }) => text), ...city.postalCodes].map(getPrefix),
-    );
+  constructor(cities: Iterable<City>) {
+    // Sorted once here, so that the sort of each query takes linear time.
+    const indexedCities = Array.from(cities, indexCity).sort(compareBySize);
+    this.citiesByPrefix = groupBy(indexedCities, city => listCityKeys(city).map(getPrefix));
   }
 
   /** INSEE codes, best first. */

@@ -4,20 +4,18 @@ import type { Coordinates } from '../../domain/distance';
 import type { ContentDatabase } from './database';
 import { prepare, writeAtomically } from './sqlite';
 
+interface CityRow extends Omit<City, 'postalCodes' | 'formerNames' | 'isCentreEstimated'> {
+  postalCodes: string | null;
+  formerNames: string;
+  isCentreEstimated: number;
+}
+
 const SELECT_CITIES = `
-  SELECT json_object(
-    'inseeCode', insee_code,
-    'name', cities.name,
-    'postalCodes', (SELECT json_group_array(postal_code) FROM postal_codes
-                    WHERE postal_codes.insee_code = cities.insee_code),
-    'departmentCode', department_code,
-    'departmentName', departments.name,
-    'population', population,
-    'formerNames', json(former_names),
-    'lat', lat,
-    'lng', lng,
-    'isCentreEstimated', json(iif(is_centre_estimated, 'true', 'false'))
-  )
+  SELECT insee_code AS inseeCode, cities.name,
+    (SELECT group_concat(postal_code) FROM postal_codes
+     WHERE postal_codes.insee_code = cities.insee_code) AS postalCodes,
+    department_code AS departmentCode, departments.name AS departmentName, population,
+    former_names AS formerNames, lat, lng, is_centre_estimated AS isCentreEstimated
   FROM cities JOIN departments ON departments.code = department_code`;
 const SELECT_ALL = `${SELECT_CITIES} ORDER BY insee_code`;
 const SELECT_BY_DEPARTMENT = `${SELECT_CITIES} WHERE department_code = ? ORDER BY insee_code`;
@@ -27,11 +25,19 @@ const SELECT_BY_POSTAL_CODE = `${SELECT_CITIES}
   WHERE insee_code IN (SELECT insee_code FROM postal_codes WHERE postal_code = ?)
   ORDER BY population DESC, insee_code`;
 
+function parseCity(row: CityRow): City {
+  return {
+    ...row,
+    postalCodes: row.postalCodes?.split(',') ?? [],
+    formerNames: JSON.parse(row.formerNames),
+    isCentreEstimated: row.isCentreEstimated === 1,
+  };
+}
+
 function selectCities(database: ContentDatabase, sql: string, ...parameters: unknown[]): City[] {
-  const rows = prepare<string>(database, sql)
-    .pluck()
-    .all(...parameters);
-  return rows.map(row => JSON.parse(row));
+  return prepare<CityRow>(database, sql)
+    .all(...parameters)
+    .map(parseCity);
 }
 
 /** Finds a city by INSEE code. The code of a former commune gives today's commune. */
@@ -50,6 +56,11 @@ export function listCitiesByDepartment(database: ContentDatabase, departmentCode
 
 export function listCities(database: ContentDatabase): City[] {
   return selectCities(database, SELECT_ALL);
+}
+
+/** Like `listCities`, without holding all of them in memory. */
+export function* iterateCities(database: ContentDatabase): Generator<City> {
+  for (const row of database.prepare<[], CityRow>(SELECT_ALL).iterate()) yield parseCity(row);
 }
 
 /** The cities that have a centre, in INSEE code order. */

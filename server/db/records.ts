@@ -30,14 +30,8 @@ export function listThemes(database: ContentDatabase): Theme[] {
   return selectRecords(database, `SELECT record FROM themes ORDER BY record ->> 'order', id`);
 }
 
-/** The needs of `themeId`, or of every theme when it is undefined. */
-export function listNeeds(database: ContentDatabase, themeId?: string): Need[] {
-  return selectRecords(
-    database,
-    `SELECT record FROM needs WHERE :themeId IS NULL OR record ->> 'themeId' = :themeId
-     ORDER BY record ->> 'order', id`,
-    { themeId: themeId ?? null },
-  );
+export function listNeeds(database: ContentDatabase): Need[] {
+  return selectRecords(database, `SELECT record FROM needs ORDER BY record ->> 'order', id`);
 }
 
 export function listTerms(database: ContentDatabase): Term[] {

@@ -19,28 +19,26 @@ export interface SummaryRecord extends SheetVersion {
   summary: SheetSummary;
 }
 
-interface SheetRow {
-  status: SheetStatus;
-  attributes: string;
-  translations: string;
-}
-
 interface SummaryRow extends SheetVersion {
   areaName: string | null;
   attributes: string;
 }
 
-const SELECT_SHEETS =
-  'SELECT status, attributes, translations FROM sheets JOIN texts ON texts.id = text_id';
-
-function parseSheet({ status, attributes, translations }: SheetRow): Sheet {
-  return { ...JSON.parse(attributes), status, translations: JSON.parse(translations) };
-}
+const SELECT_JSON = `
+  SELECT CAST(json_set(attributes, '$.status', status, '$.translations', json(translations)) AS BLOB)
+  FROM sheets JOIN texts ON texts.id = text_id`;
+const SELECT_JSON_BY_ID = `${SELECT_JSON} WHERE sheets.id = ?`;
+const SELECT_PUBLISHED_JSON_BY_ID = `${SELECT_JSON_BY_ID} AND status = 'published'`;
 
 /** Finds a sheet of any status. */
 export function findSheet(database: ContentDatabase, id: string): Sheet | undefined {
-  const row = prepare<SheetRow>(database, `${SELECT_SHEETS} WHERE sheets.id = ?`).get(id);
-  return row && parseSheet(row);
+  const json = prepare<Buffer>(database, SELECT_JSON_BY_ID).pluck().get(id);
+  return json && JSON.parse(json.toString());
+}
+
+/** A published sheet as UTF-8 JSON, which a route sends without decoding its eight texts. */
+export function findPublishedSheetJson(database: ContentDatabase, id: string): Buffer | undefined {
+  return prepare<Buffer>(database, SELECT_PUBLISHED_JSON_BY_ID).pluck().get(id);
 }
 
 export function findSheetStatus(database: ContentDatabase, id: string): SheetStatus | undefined {
@@ -49,8 +47,8 @@ export function findSheetStatus(database: ContentDatabase, id: string): SheetSta
 
 /** Yields the sheets of every status, by id. The connection cannot write until iteration ends. */
 export function* iterateSheets(database: ContentDatabase): Generator<Sheet> {
-  const rows = database.prepare<[], SheetRow>(`${SELECT_SHEETS} ORDER BY sheets.id`).iterate();
-  for (const row of rows) yield parseSheet(row);
+  const select = database.prepare<[], Buffer>(`${SELECT_JSON} ORDER BY sheets.id`);
+  for (const json of select.pluck().iterate()) yield JSON.parse(json.toString());
 }
 
 /** The sheets of every status that share the text of `templateId`. */

@@ -4,7 +4,7 @@ import { cityCodeSchema } from '../../domain/content';
 import { LIMITS } from '../../domain/limits';
 import { CityIndex } from '../cities/cityIndex';
 import { buildCityTable, CITY_TABLE_PART_COUNT } from '../cities/cityTable';
-import { findCity, listCities, listLocatedCities } from '../db/cities';
+import { findCity, iterateCities, listLocatedCities } from '../db/cities';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
@@ -27,7 +27,7 @@ export async function cityRoutes(
   );
   // Built once: an import can change a city's centre, but not its names or postal codes.
   let index: CityIndex | undefined;
-  const getIndex = (): CityIndex => (index ??= new CityIndex(listCities(database)));
+  const getIndex = (): CityIndex => (index ??= new CityIndex(iterateCities(database)));
   app.addHook('onListen', async () => {
     getIndex();
   });

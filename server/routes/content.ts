@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { idSchema, pageSchema } from '../../domain/content';
-import type { ContentDatabase } from '../db/database';
+import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { findPage, listNeeds, listTerms, listThemes } from '../db/records';
 import { HttpError } from '../errors';
 import { parseParameters } from './parameters';
@@ -12,14 +12,18 @@ export async function contentRoutes(
   app: FastifyInstance,
   { database }: { database: ContentDatabase },
 ): Promise<void> {
-  app.get('/themes', () => ({ items: listThemes(database) }));
+  const getThemes = cacheByContentVersion(database, () => listThemes(database));
+  const getNeeds = cacheByContentVersion(database, () => listNeeds(database));
+  const getTerms = cacheByContentVersion(database, () => listTerms(database));
+
+  app.get('/themes', () => ({ items: getThemes() }));
 
   app.get('/needs', request => {
     const { themeId } = parseParameters(needsQuerySchema, request.query);
-    return { items: listNeeds(database, themeId) };
+    return { items: getNeeds().filter(need => !themeId || need.themeId === themeId) };
   });
 
-  app.get('/terms', () => ({ items: listTerms(database) }));
+  app.get('/terms', () => ({ items: getTerms() }));
 
   app.get<{ Params: { slug: string } }>('/pages/:slug', ({ params: { slug } }) => {
     const page = v.is(pageSchema.entries.slug, slug) ? findPage(database, slug) : undefined;

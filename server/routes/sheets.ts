@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { SHEET_ERROR_CODES, type SheetBatch, type SheetList } from '../../domain/api';
-import { departmentCodeSchema, idSchema, scopeSchema, type Sheet } from '../../domain/content';
+import { SHEET_ERROR_CODES, type SheetList } from '../../domain/api';
+import { departmentCodeSchema, idSchema, scopeSchema } from '../../domain/content';
 import { LIMITS } from '../../domain/limits';
 import type { Catalogue } from '../catalogue';
 import type { ContentDatabase } from '../db/database';
-import { findSheet } from '../db/sheets';
+import { findPublishedSheetJson, findSheetStatus } from '../db/sheets';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
 import {
@@ -16,6 +16,8 @@ import {
   resolveCityParameter,
   resolveDepartmentName,
 } from './parameters';
+
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
 const listQuerySchema = v.object({
   ...filterParameterEntries,
@@ -42,6 +44,30 @@ const batchQuerySchema = v.object({
   ),
 });
 
+function getSheetJson(database: ContentDatabase, id: string): Buffer {
+  const json = findPublishedSheetJson(database, id);
+  if (json) return json;
+  throw findSheetStatus(database, id) === 'archived'
+    ? new HttpError(410, SHEET_ERROR_CODES.archived, 'The sheet with this id is archived')
+    : new HttpError(404, SHEET_ERROR_CODES.notFound, 'No published sheet has this id');
+}
+
+/** The JSON of a `SheetBatch`. */
+function buildBatchJson(database: ContentDatabase, ids: string[]): Buffer {
+  const items: Buffer[] = [];
+  const unavailableIds: string[] = [];
+  for (const id of new Set(ids)) {
+    const json = findPublishedSheetJson(database, id);
+    if (json) items.push(json);
+    else unavailableIds.push(id);
+  }
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    ...items.flatMap((json, index) => (index === 0 ? [json] : [Buffer.from(','), json])),
+    Buffer.from(`],"unavailableIds":${JSON.stringify(unavailableIds)}}`),
+  ]);
+}
+
 export async function sheetRoutes(
   app: FastifyInstance,
   { database, catalogue }: { database: ContentDatabase; catalogue: Catalogue },
@@ -56,24 +82,14 @@ export async function sheetRoutes(
     });
   });
 
-  app.get<{ Params: { id: string } }>('/sheets/:id', (request): Sheet => {
-    const sheet = findSheet(database, request.params.id);
-    if (sheet?.status === 'published') return sheet;
-    throw sheet?.status === 'archived'
-      ? new HttpError(410, SHEET_ERROR_CODES.archived, 'The sheet with this id is archived')
-      : new HttpError(404, SHEET_ERROR_CODES.notFound, 'No published sheet has this id');
+  app.get<{ Params: { id: string } }>('/sheets/:id', ({ params: { id } }, reply) => {
+    const json = readSnapshot(database, () => getSheetJson(database, id));
+    reply.type(JSON_CONTENT_TYPE).send(json);
   });
 
-  app.get('/sheet-batch', (request): SheetBatch => {
+  app.get('/sheet-batch', (request, reply) => {
     const { ids } = parseParameters(batchQuerySchema, request.query);
-    return readSnapshot(database, () => {
-      const batch: SheetBatch = { items: [], unavailableIds: [] };
-      for (const id of new Set(ids)) {
-        const sheet = findSheet(database, id);
-        if (sheet?.status === 'published') batch.items.push(sheet);
-        else batch.unavailableIds.push(id);
-      }
-      return batch;
-    });
+    const json = readSnapshot(database, () => buildBatchJson(database, ids));
+    reply.type(JSON_CONTENT_TYPE).send(json);
   });
 }
