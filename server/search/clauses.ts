@@ -86,10 +86,12 @@ function addSynonyms(
   for (const { phrase, wordIndexes } of matches) {
     const typedCount = findOccurrences(phrase, index).postings.length;
     for (const synonym of phrase.group) {
-      if (synonym === phrase) continue;
       const { tokens, postings } = findOccurrences(synonym, index);
       const rarity = computeRarity(index, Math.max(postings.length, typedCount));
-      const alternative = { tokens, postings, weight: SYNONYM_CONFIDENCE * rarity, isLikely: true };
+      // The typed phrase counts as a whole too, or a synonym would outscore its commoner words.
+      const isTypedPhrase = synonym === phrase && phrase.keys.length > 1;
+      const weight = (isTypedPhrase ? 1 : SYNONYM_CONFIDENCE) * rarity;
+      const alternative = { tokens, postings, weight, isLikely: true };
       for (const wordIndex of wordIndexes) clauses[wordIndex].alternatives.push(alternative);
     }
   }

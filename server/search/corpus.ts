@@ -46,16 +46,20 @@ export class CorpusBuilder {
     this.previousIds = new Set(previous.idsByKey.values());
   }
 
-  /** Returns the document's id. `key` must change with its content: a known one is not loaded. */
-  addDocument(key: string, loadDocument: () => Document): number {
+  /** Returns the document's id. `key` must change with its content: a known one is not analyzed. */
+  addDocument(key: string, document: Document): number {
     return getOrCreate(
       this.idsByKey,
       key,
-      () => this.previous.idsByKey.get(key) ?? this.analyzeDocument(loadDocument()),
+      () => this.previous.idsByKey.get(key) ?? this.analyzeDocument(document),
     );
   }
 
-  /** The result holds the added documents only. */
+  keepDocument(key: string, id: number): void {
+    this.idsByKey.set(key, id);
+  }
+
+  /** The result holds the added and the kept documents only. */
   async buildCorpus(pause: Pause): Promise<Corpus> {
     const { previous, idsByKey, addedByIndex } = this;
     const keptIds = new Set(idsByKey.values());

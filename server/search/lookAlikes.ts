@@ -1,8 +1,16 @@
 import type { SheetSummary } from '../../domain/api';
+import { getDepartmentCode } from '../../domain/cityCodes';
 import { foldText, splitWords } from '../../domain/folding';
+import { getOrCreate } from '../collections';
 import { isStopWord } from './stopWords';
 
 const CAPITALIZED_PATTERN = /^\p{Lu}\p{Ll}/u;
+
+/** Positions are in `SearchIndex.sheets`. */
+export interface LookAlikeGroup {
+  positions: number[];
+  positionsByDepartment: Map<string, number[]>;
+}
 
 function foldWords(text: string): string[] {
   return splitWords(foldText(text, 'fr')).map(word => word.text);
@@ -30,4 +38,22 @@ export function computeLookAlikeKey({ titles, areaName, organiser }: SheetSummar
     keptEnd = word.end;
   }
   return keptWords.join(' ');
+}
+
+/** Adds the sheet at `position` to the group of `key`, and returns that group. */
+export function joinLookAlikeGroup(
+  groupsByKey: Map<string, LookAlikeGroup>,
+  key: string,
+  position: number,
+  { departments, cityCodes }: SheetSummary,
+): LookAlikeGroup {
+  const group = getOrCreate(groupsByKey, key, () => ({
+    positions: [],
+    positionsByDepartment: new Map(),
+  }));
+  group.positions.push(position);
+  for (const code of new Set([...departments, ...cityCodes.map(getDepartmentCode)])) {
+    getOrCreate(group.positionsByDepartment, code, () => []).push(position);
+  }
+  return group;
 }

@@ -1,8 +1,12 @@
+import { getDepartmentCode } from '../../domain/cityCodes';
 import { type Filters, matchesFilters } from '../../domain/filter';
 import { getSheetDistanceKm, sortSheets } from '../../domain/order';
 import type { CityCentre } from '../../domain/sheetList';
-import { getOrCreate } from '../collections';
-import type { Hit } from './scoring';
+import type { LookAlikeGroup } from './lookAlikes';
+import type { Relevance } from './scoring';
+import type { IndexedSheet } from './publishedSheets';
+import type { SearchIndex } from './searchIndex';
+import { TopList } from './topList';
 
 const MAX_LOOK_ALIKES = 3;
 /** Each further look-alike scores this share of the previous one, so other sheets come between. */
@@ -11,83 +15,107 @@ const LOOK_ALIKE_DECAY = 0.5;
 const UNFIT_FACTOR = 0.5;
 /** Longer than any distance on Earth. */
 const UNKNOWN_DISTANCE_KM = 50_000;
+const UNFIT_PENALTY_KM = 2 * UNKNOWN_DISTANCE_KM;
 
-export interface PageOptions {
+export interface PageRequest extends Relevance {
+  index: SearchIndex;
   filters: Filters;
   origin: CityCentre | undefined;
   limit: number;
 }
 
-/** The `count` hits of highest priority, highest first, without sorting all of them. */
-function selectTop(hits: Hit[], count: number, getPriority: (hit: Hit) => number): Hit[] {
-  const top: { hit: Hit; priority: number }[] = [];
-  for (const hit of hits) {
-    const priority = getPriority(hit);
-    if (top.length === count && priority <= top[count - 1].priority) continue;
-    top.splice(top.findLastIndex(entry => entry.priority >= priority) + 1, 0, { hit, priority });
-    if (top.length > count) top.pop();
+interface Hit {
+  /** In `SearchIndex.sheets`. */
+  position: number;
+  score: number;
+}
+
+function isFitting({ index, filters }: PageRequest, position: number): boolean {
+  return matchesFilters(index.sheets[position].record.summary, filters);
+}
+
+function findBestHit({ scores }: PageRequest, positions: number[]): Hit | undefined {
+  let best: Hit | undefined;
+  for (const position of positions) {
+    if (scores[position] > (best?.score ?? 0)) best = { position, score: scores[position] };
   }
-  return top.map(entry => entry.hit);
-}
-
-function findBestHit(hits: Hit[]): Hit | undefined {
-  return selectTop(hits, 1, hit => hit.score)[0];
-}
-
-function isFitting(hit: Hit, { filters }: PageOptions): boolean {
-  return matchesFilters(hit.sheet.record.summary, filters);
+  return best;
 }
 
 /** Fitting sheets first, then the nearest. */
-function selectNearest(hits: Hit[], count: number, options: PageOptions): Hit[] {
-  const getProximity = ({ sheet }: Hit): number =>
-    -(getSheetDistanceKm(sheet.record.summary, options.origin) ?? UNKNOWN_DISTANCE_KM);
-  const fitting = hits.filter(hit => isFitting(hit, options));
-  const nearest = selectTop(fitting, count, getProximity);
-  if (nearest.length === count) return nearest;
-  const others = hits.filter(hit => !nearest.includes(hit));
-  return nearest.concat(selectTop(others, count - nearest.length, getProximity));
+function selectNearest(request: PageRequest, positions: number[]): number[] {
+  const { index, origin } = request;
+  const nearest = new TopList<number>(MAX_LOOK_ALIKES);
+  for (const position of positions) {
+    const { summary } = index.sheets[position].record;
+    const distanceKm = origin ? (getSheetDistanceKm(summary, origin) ?? UNKNOWN_DISTANCE_KM) : 0;
+    const penaltyKm = isFitting(request, position) ? 0 : UNFIT_PENALTY_KM;
+    nearest.offerItem(position, -distanceKm - penaltyKm);
+    if (nearest.threshold === 0) break;
+  }
+  return nearest.items;
 }
 
-function collapseLookAlikes(group: Hit[], options: PageOptions): Hit[] {
-  const best = findBestHit(group);
-  if (!best || group.length === 1) return group;
+function collapseLookAlikes(request: PageRequest, group: LookAlikeGroup): Hit[] {
+  const { scores, keywordMasks, filters } = request;
+  const best = findBestHit(request, group.positions);
+  if (!best) return [];
   // When the query names a town or an organiser, only its sheets match all of these keywords.
-  const peers = group.filter(hit => (hit.keywordMask & best.keywordMask) === best.keywordMask);
-  const kept = selectNearest(peers, MAX_LOOK_ALIKES, options).map((hit, rank) => ({
-    ...hit,
+  const bestMask = keywordMasks[best.position];
+  const selectPeers = (positions: number[]): number[] =>
+    positions.filter(position => (keywordMasks[position] & bestMask) === bestMask);
+
+  // Only the sheets of the user's department can fit, so the others serve to fill up only.
+  const departmentCode = filters.city && getDepartmentCode(filters.city);
+  const nearby = group.positionsByDepartment.get(departmentCode ?? '') ?? [];
+  const nearbyPeers = selectPeers(nearby);
+  const peers = nearbyPeers.length >= MAX_LOOK_ALIKES ? nearbyPeers : selectPeers(group.positions);
+  const hits = selectNearest(request, peers).map((position, rank) => ({
+    position,
     score: best.score * LOOK_ALIKE_DECAY ** rank,
   }));
-  if (peers.length === group.length || isFitting(kept[0], options)) return kept;
+  if (isFitting(request, hits[0].position)) return hits;
+
   // The name can be a coincidence ("mairie"), so the user's own nearest place stays too.
-  const fitting = group.filter(hit => isFitting(hit, options));
-  return kept.concat(selectNearest(fitting, 1, options));
+  const fitting = nearby.filter(position => scores[position] > 0 && isFitting(request, position));
+  const [position] = selectNearest(request, fitting);
+  return position === undefined ? hits : [...hits, { position, score: scores[position] }];
 }
 
-/** Chooses the hits to show and orders them: fitting sheets first, then by score. */
-export function selectPage(hits: Hit[], options: PageOptions): Hit[] {
-  const national: Hit[] = [];
-  const localGroups = new Map<string, Hit[]>();
-  for (const hit of hits) {
-    const { lookAlikeKey } = hit.sheet;
-    if (lookAlikeKey === undefined) national.push(hit);
-    else getOrCreate(localGroups, lookAlikeKey, () => []).push(hit);
+/** Whatever else matches, there is room for the best match and for the best national sheet. */
+function selectHits(request: PageRequest): Hit[] {
+  const { index, scores, limit } = request;
+  const best = new TopList<Hit>(1);
+  const top = new TopList<Hit>(limit);
+  const seenGroups = new Set<LookAlikeGroup>();
+  for (let position = 0; position < scores.length; position++) {
+    const score = scores[position];
+    if (score === 0 || score <= top.threshold) continue;
+    const group = index.lookAlikeGroups[position];
+    if (group && seenGroups.has(group)) continue;
+    if (group) seenGroups.add(group);
+    for (const hit of group ? collapseLookAlikes(request, group) : [{ position, score }]) {
+      best.offerItem(hit, hit.score);
+      top.offerItem(hit, isFitting(request, hit.position) ? hit.score : hit.score * UNFIT_FACTOR);
+    }
   }
-  const candidates = national.concat(
-    [...localGroups.values()].flatMap(group => collapseLookAlikes(group, options)),
-  );
 
-  const top = selectTop(candidates, options.limit, hit =>
-    isFitting(hit, options) ? hit.score : hit.score * UNFIT_FACTOR,
+  const bestNational = findBestHit(request, index.nationalPositions);
+  const hits = [best.items[0], top.items[0], bestNational, ...top.items].filter(
+    hit => hit !== undefined,
   );
-  // Whatever else matches, the page has room for the best match and for the best national sheet.
-  const reserved = [findBestHit(candidates), top[0], findBestHit(national)];
-  const page = [...new Set([...reserved, ...top])]
-    .filter(hit => hit !== undefined)
-    .slice(0, options.limit)
-    .map(hit => ({ ...hit.sheet.record.summary, hit, fitRank: isFitting(hit, options) ? 0 : 1 }));
+  return [...new Map(hits.map(hit => [hit.position, hit])).values()].slice(0, limit);
+}
 
-  return sortSheets(page, options.origin)
-    .sort((a, b) => a.fitRank - b.fitRank || b.hit.score - a.hit.score)
-    .map(entry => entry.hit);
+/** Chooses the sheets to show and orders them: fitting ones first, then by score, then as lists do. */
+export function selectPage(request: PageRequest): IndexedSheet[] {
+  const entries = selectHits(request).map(({ position, score }) => {
+    const sheet = request.index.sheets[position];
+    const { id, scope, updatedAt, lat, lng } = sheet.record.summary;
+    const fitRank = isFitting(request, position) ? 0 : 1;
+    return { id, scope, updatedAt, lat, lng, sheet, score, fitRank };
+  });
+  return sortSheets(entries, request.origin)
+    .sort((a, b) => a.fitRank - b.fitRank || b.score - a.score)
+    .map(entry => entry.sheet);
 }

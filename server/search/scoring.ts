@@ -1,23 +1,20 @@
 import type { Clause } from './clauses';
 import { unpackId, unpackImpact } from './invertedIndex';
-import type { IndexedSheet, SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 
 /** A sheet that scores less than this share of the best score is noise. */
 const MIN_SCORE_RATIO = 0.2;
 const ANY_KEYWORD_BIT = 1;
 const MAX_CLAUSE_BIT = 30;
 
-export interface Hit {
-  sheet: IndexedSheet;
-  score: number;
-  /** `ANY_KEYWORD_BIT`, and one bit per keyword that the sheet matches by a likely alternative. */
-  keywordMask: number;
+export interface Relevance {
+  scores: Float32Array;
+  /** `ANY_KEYWORD_BIT`, and one bit per keyword that is matched by a likely alternative. */
+  keywordMasks: Int32Array;
 }
 
-function scoreDocuments(
-  clauses: Clause[],
-  idLimit: number,
-): { scores: Float32Array; keywordMasks: Int32Array } {
+/** The result is indexed by document id. */
+function scoreDocuments(clauses: Clause[], idLimit: number): Relevance {
   const scores = new Float32Array(idLimit);
   const keywordMasks = new Int32Array(idLimit);
   const clauseScores = new Float32Array(idLimit);
@@ -39,18 +36,23 @@ function scoreDocuments(
   return { scores, keywordMasks };
 }
 
-/** The relevant sheets, in no particular order. */
-export function findHits({ sheets, corpus }: SearchIndex, clauses: Clause[]): Hit[] {
-  const { scores, keywordMasks } = scoreDocuments(clauses, corpus.idLimit);
-  const hits: Hit[] = [];
-  let minScore = 0;
-  for (const sheet of sheets) {
-    const { textDocumentId: text, topicsDocumentId: topics, namesDocumentId: names } = sheet;
-    const keywordMask = keywordMasks[text] | keywordMasks[topics] | keywordMasks[names];
-    const score = scores[text] + scores[topics] + scores[names];
-    if (keywordMask === 0 || score < minScore) continue;
-    hits.push({ sheet, score, keywordMask });
-    minScore = Math.max(minScore, score * MIN_SCORE_RATIO);
+/** The result is parallel to `index.sheets`. A sheet that is not relevant scores 0. */
+export function scoreSheets(index: SearchIndex, clauses: Clause[]): Relevance {
+  const documents = scoreDocuments(clauses, index.corpus.idLimit);
+  const scores = new Float32Array(index.sheets.length);
+  const keywordMasks = new Int32Array(index.sheets.length);
+  let bestScore = 0;
+  for (const documentIds of index.documentIdColumns) {
+    for (let position = 0; position < documentIds.length; position++) {
+      scores[position] += documents.scores[documentIds[position]];
+      keywordMasks[position] |= documents.keywordMasks[documentIds[position]];
+      if (scores[position] > bestScore && keywordMasks[position] !== 0)
+        bestScore = scores[position];
+    }
   }
-  return hits.filter(hit => hit.score >= minScore);
+  const minScore = bestScore * MIN_SCORE_RATIO;
+  for (let position = 0; position < scores.length; position++) {
+    if (scores[position] < minScore || keywordMasks[position] === 0) scores[position] = 0;
+  }
+  return { scores, keywordMasks };
 }

@@ -2,37 +2,29 @@ import type { SearchItem, SearchQuery, SearchResult } from '../../domain/api';
 import { listFailedFilters } from '../../domain/filter';
 import type { Language } from '../../domain/languages';
 import { LIMITS } from '../../domain/limits';
-import { localize, type LocalizedText } from '../../domain/localize';
+import { localize } from '../../domain/localize';
 import { buildListItem, type CityCentre } from '../../domain/sheetList';
 import type { ContentDatabase } from '../db/database';
-import { prepare } from '../db/sqlite';
 import { buildClauses } from './clauses';
 import { findBestLine, highlightPassage, type Passage, shortenPassage } from './excerpts';
 import { findNamedTerms } from './glossary';
 import { collectMatchedSpellings, findHighlights } from './highlights';
 import { selectPage } from './page';
 import { isNonsense, parseQuery } from './queryWords';
-import { findHits } from './scoring';
-import type { IndexedSheet, SearchIndex } from './searchIndex';
-
-/** Extracts in SQL, which is several times faster than parsing all the translations. */
-function readBody(database: ContentDatabase, textId: string, lang: Language): LocalizedText {
-  const select = prepare<string | null>(
-    database,
-    'SELECT translations ->> ? FROM texts WHERE id = ?',
-  );
-  return { text: select.pluck().get(`$.${lang}.body`, textId) ?? '', lang };
-}
+import { scoreSheets } from './scoring';
+import type { IndexedSheet } from './publishedSheets';
+import type { SearchIndex } from './searchIndex';
+import { readBody } from './sheetQueries';
 
 /** Looks for a match in the summary and the body, in `lang` and then in French. */
 function findMatchingPassage(
   database: ContentDatabase,
-  { record, summaries }: IndexedSheet,
+  { record, text }: IndexedSheet,
   lang: Language,
   spellings: ReadonlySet<string>,
 ): Passage | undefined {
   for (const language of new Set<Language>([lang, 'fr'])) {
-    const summary = highlightPassage(localize(summaries, language), spellings);
+    const summary = highlightPassage(localize(text.summaries, language), spellings);
     if (summary.matches.length > 0) return summary;
     const line = findBestLine(readBody(database, record.textId, language), spellings);
     if (line.matches.length > 0) return line;
@@ -55,7 +47,7 @@ function describeMatches(
     ? findMatchingPassage(database, sheet, lang, spellings)
     : undefined;
   const excerpt = shortenPassage(
-    passage ?? highlightPassage(localize(sheet.summaries, lang), spellings),
+    passage ?? highlightPassage(localize(sheet.text.summaries, lang), spellings),
   );
   return {
     excerpt: excerpt.text,
@@ -77,13 +69,14 @@ export function searchSheets(
   if (isNonsense(words)) return { items: [], terms };
 
   const clauses = buildClauses(index, words, lang);
-  const hits = selectPage(findHits(index, clauses), { filters: query, origin, limit });
-  const documentIds = hits.map(hit => hit.sheet.textDocumentId);
+  const { scores, keywordMasks } = scoreSheets(index, clauses);
+  const sheets = selectPage({ index, scores, keywordMasks, filters: query, origin, limit });
+  const documentIds = sheets.map(sheet => sheet.text.documentId);
   const spellingsById = collectMatchedSpellings(clauses, documentIds);
 
-  const items = hits.map(({ sheet }) => {
+  const items = sheets.map(sheet => {
     const { summary } = sheet.record;
-    const spellings = spellingsById.get(sheet.textDocumentId) ?? new Set();
+    const spellings = spellingsById.get(sheet.text.documentId) ?? new Set();
     return Object.assign(
       buildListItem(summary, lang, origin),
       describeMatches(database, sheet, lang, spellings),

@@ -1,62 +1,29 @@
 import type { SheetSummary } from '../../domain/api';
-import type { Names } from '../../domain/content';
 import { type Language, LANGUAGES } from '../../domain/languages';
-import { collectField } from '../../domain/localize';
 import { getOrCreate } from '../collections';
 import type { ContentDatabase } from '../db/database';
 import { listNeeds, listSynonymSets, listTerms, listThemes } from '../db/records';
-import {
-  findTranslations,
-  listPublishedVersions,
-  listSummaries,
-  type SummaryRecord,
-} from '../db/sheets';
 import { type Corpus, CorpusBuilder, type Document } from './corpus';
 import { buildGlossary, type Glossary } from './glossary';
-import { computeLookAlikeKey } from './lookAlikes';
+import { joinLookAlikeGroup, type LookAlikeGroup } from './lookAlikes';
+import { type IndexedSheet, readPublishedSheets } from './publishedSheets';
 import { buildThesaurus, type Thesaurus } from './synonyms';
 import type { Pause } from './timeSlicing';
-
-const READ_BATCH_SIZE = 200;
-
-export interface IndexedSheet {
-  record: SummaryRecord;
-  summaries: Names;
-  /** A sheet is three documents, each of which other sheets can share. */
-  textDocumentId: number;
-  topicsDocumentId: number;
-  namesDocumentId: number;
-  /** Undefined for a national sheet. */
-  lookAlikeKey: string | undefined;
-}
 
 /** All that a search needs of one version of the published content, except for the bodies. */
 export interface SearchIndex {
   sheets: IndexedSheet[];
+  /**
+   * A sheet is three documents, which other sheets can share: its text, its topics and its names.
+   * Each column is parallel to `sheets`.
+   */
+  documentIdColumns: Int32Array[];
+  /** Parallel to `sheets`; undefined for a national sheet. */
+  lookAlikeGroups: (LookAlikeGroup | undefined)[];
+  nationalPositions: number[];
   corpus: Corpus;
   thesauri: Record<Language, Thesaurus>;
   glossary: Glossary;
-}
-
-async function readPublishedRecords(
-  database: ContentDatabase,
-  previousSheets: IndexedSheet[],
-  pause: Pause,
-): Promise<SummaryRecord[]> {
-  const previousRecords = new Map(previousSheets.map(({ record }) => [record.id, record]));
-  const records: SummaryRecord[] = [];
-  const changedIds: string[] = [];
-  await pause();
-  for (const { id, revision } of listPublishedVersions(database)) {
-    const record = previousRecords.get(id);
-    if (record?.revision === revision) records.push(record);
-    else changedIds.push(id);
-  }
-  for (let start = 0; start < changedIds.length; start += READ_BATCH_SIZE) {
-    await pause();
-    records.push(...listSummaries(database, changedIds.slice(start, start + READ_BATCH_SIZE)));
-  }
-  return records;
 }
 
 /** Returns a function that gives the names of a sheet's theme and needs as a document. */
@@ -100,41 +67,45 @@ export async function buildSearchIndex(
   previous?: SearchIndex,
   pause: Pause = () => {},
 ): Promise<SearchIndex> {
-  const records = await readPublishedRecords(database, previous?.sheets ?? [], pause);
-  const readTopics = createTopicsReader(database);
   const builder = new CorpusBuilder(previous?.corpus);
-  const summariesByTextId = new Map(
-    previous?.sheets.map(sheet => [sheet.record.textId, sheet.summaries]),
+  const sheets = await readPublishedSheets(
+    database,
+    previous?.sheets ?? [],
+    (textId, translations) => builder.addDocument(textId, translations),
+    pause,
   );
-  const lookAlikeKeysByTextId = new Map<string, string>();
-  const sheets: IndexedSheet[] = [];
 
-  for (const record of records) {
+  const readTopics = createTopicsReader(database);
+  const textIds = new Int32Array(sheets.length);
+  const topicsIds = new Int32Array(sheets.length);
+  const namesIds = new Int32Array(sheets.length);
+  const groupsByKey = new Map<string, LookAlikeGroup>();
+  const lookAlikeGroups: SearchIndex['lookAlikeGroups'] = sheets.map(() => undefined);
+  const nationalPositions: number[] = [];
+  for (const [position, { record, text, names }] of sheets.entries()) {
+    const { textId, summary } = record;
+    const topics = readTopics(summary);
+    builder.keepDocument(textId, text.documentId);
+    textIds[position] = text.documentId;
+    topicsIds[position] = builder.addDocument(topics.key, topics.document);
+    namesIds[position] = builder.addDocument(names, { names: { names } });
+    if (summary.scope === 'national') {
+      nationalPositions.push(position);
+    } else {
+      const group = joinLookAlikeGroup(groupsByKey, text.lookAlikeKey, position, summary);
+      lookAlikeGroups[position] = group;
+    }
     await pause();
-    const { textId, summary: sheet } = record;
-    const newText = summariesByTextId.has(textId) ? undefined : findTranslations(database, textId);
-    if (newText) summariesByTextId.set(textId, collectField(newText, 'summary'));
-    const summaries = summariesByTextId.get(textId);
-    // A concurrent import has replaced the text; the next build reads its successor.
-    if (!summaries) continue;
-
-    const topics = readTopics(sheet);
-    const names = [sheet.organiser, sheet.areaName].join('\n');
-    sheets.push({
-      record,
-      summaries,
-      textDocumentId: builder.addDocument(textId, () => newText ?? {}),
-      topicsDocumentId: builder.addDocument(topics.key, () => topics.document),
-      namesDocumentId: builder.addDocument(names, () => ({ names: { names } })),
-      lookAlikeKey:
-        sheet.scope === 'national'
-          ? undefined
-          : getOrCreate(lookAlikeKeysByTextId, textId, () => computeLookAlikeKey(sheet)),
-    });
   }
 
   const corpus = await builder.buildCorpus(pause);
-  const thesauri = await buildThesauri(database, corpus, pause);
-  const glossary = buildGlossary(listTerms(database), corpus.indexes.fr.vocabulary);
-  return { sheets, corpus, thesauri, glossary };
+  return {
+    sheets,
+    documentIdColumns: [textIds, topicsIds, namesIds],
+    lookAlikeGroups,
+    nationalPositions,
+    corpus,
+    thesauri: await buildThesauri(database, corpus, pause),
+    glossary: buildGlossary(listTerms(database), corpus.indexes.fr.vocabulary),
+  };
 }

@@ -55,14 +55,15 @@ function collectImpacts(index: InvertedIndex, tokens: Token[]): Map<number, numb
   return impacts;
 }
 
-/** The documents that hold every word of `synonym`, each with the impact of its weakest word. */
+/** The documents that hold every word of `synonym`, with the geometric mean of their impacts. */
 export function findOccurrences(synonym: Synonym, index: InvertedIndex): Occurrences {
   if (synonym.occurrences) return synonym.occurrences;
   const tokensPerWord = synonym.keys.map(stem => index.vocabulary.findByStem(stem));
   const impactsPerWord = tokensPerWord.map(tokens => collectImpacts(index, tokens));
   const postings: number[] = [];
   for (const id of impactsPerWord[0].keys()) {
-    const impact = Math.min(...impactsPerWord.map(impacts => impacts.get(id) ?? 0));
+    const product = impactsPerWord.reduce((total, impacts) => total * (impacts.get(id) ?? 0), 1);
+    const impact = Math.round(product ** (1 / impactsPerWord.length));
     if (impact > 0) postings.push(packPosting(id, impact));
   }
   synonym.occurrences = { tokens: tokensPerWord.flat(), postings: new Uint32Array(postings) };
