@@ -13,6 +13,7 @@ import { guideRoutes } from './routes/guide';
 import { sheetRoutes } from './routes/sheets';
 import { searchRoutes } from './search/route';
 import type { Settings } from './settings';
+import { sharedPageRoutes } from './sharedPage/route';
 
 const MAX_BODY_BYTES = 8192;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -56,6 +57,7 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
   app.register(sheetRoutes, { database, catalogue });
   app.register(guideRoutes, { database, catalogue });
   app.register(searchRoutes, { database });
+  app.register(sharedPageRoutes, { database, settings });
   app.register(eventRoutes, { databasePath: settings.eventsDatabasePath });
   return app;
 }

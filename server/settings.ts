@@ -2,12 +2,13 @@ import { isIP, isIPv4 } from 'node:net';
 import { dirname, join } from 'node:path';
 import * as v from 'valibot';
 import { OperatorError } from './errors';
+import { appLinkEnvironmentEntries, type AppLinkSettings } from './sharedPage/appLinks';
 
 const DEFAULT_DATABASE_PATH = 'data/jalon.db';
 const PORT_MESSAGE = 'Expected an integer from 0 to 65535';
 const ADDRESS_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
-export interface Settings {
+export interface Settings extends AppLinkSettings {
   databasePath: string;
   eventsDatabasePath: string;
   host: string;
@@ -30,6 +31,7 @@ function isAddressRange(value: string): boolean {
 }
 
 const environmentSchema = v.object({
+  ...appLinkEnvironmentEntries,
   EVENTS_DATABASE_PATH: v.optional(v.string()),
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(
@@ -82,5 +84,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, '') ?? localUrl,
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
+    androidCertFingerprints: values.ANDROID_CERT_FINGERPRINTS,
+    iosTeamId: values.IOS_TEAM_ID,
   };
 }
