@@ -22,8 +22,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // Sheets link to real websites, which no test may reach.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+      args: [
+        // Sheets link to real websites, which no test may reach.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        '--no-proxy-server',
+        // Chromium would render two address bar pop-ups per test. This switch replaces Playwright's
+        // own, so it repeats the two features from that list that affect input and context closing.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,DestroyProfileOnBrowserClose',
+      ],
     },
   },
 });

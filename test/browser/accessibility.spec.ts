@@ -2,6 +2,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
 import { collectFaults, TOURS } from './support/tours';
 
+/** Both schemes render the same elements, so dark repeats only the rules about colour. */
+const RULE_SELECTIONS = { light: {}, dark: { runOnly: ['color-contrast', 'link-in-text-block'] } };
+
 async function listViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   // Media query listeners, and the render that they cause, run before the next frame's callbacks.
@@ -9,7 +12,7 @@ async function listViolations(page, colorScheme) {
   // Legacy mode opens no extra page for each analysis; it only skips cross-origin frames.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], ...RULE_SELECTIONS[colorScheme] })
     .analyze();
   return violations.map(
     ({ id, nodes: [node] }) => `${colorScheme}: ${id} ${node.html} ${node.failureSummary}`,

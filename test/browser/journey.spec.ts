@@ -61,3 +61,12 @@ test('the profile survives a reload', async ({ app, page }) => {
     ['Lyon', app.translate('age.18to25'), app.translate('level.beginner')].map(matchText),
   );
 });
+
+test('"Show national sheets" says when a sheet is for another age', async ({ app }) => {
+  await app.completeOnboarding({ language: 'ti', city: 'Paris 18e', age: 'under18' });
+  await app.openNeed('declare-income');
+
+  await app.tapButton('results.showNational');
+
+  await expect(app.getCard('first-tax-return')).toContainText(app.translate('failedFilter.age'));
+});

@@ -1,8 +1,8 @@
+import { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { decodeQrCode } from './support/qrCode';
 import { fetchSheet, getServerUrl } from './support/server';
-import { AppDriver } from './support/AppDriver';
-import { matchSubstring } from './support/text';
+import { matchSubstring, stripDirectionMarks } from './support/text';
 
 const SUPPORTER = { language: 'fr', city: 'Lille' };
 const LOCAL_SHEET_ID = 'town-social-service--lille';
@@ -36,7 +36,8 @@ async function recordMeetings(app) {
     const cards = await app.getCards().allTextContents();
     const sheetIds = await app.listSheetIds();
     await app.openSheet(sheetIds[0]);
-    records.push({ headings, sheetIds, cards, body: await app.getSheetBody().textContent() });
+    const body = stripDirectionMarks(await app.getSheetBody().textContent());
+    records.push({ headings, sheetIds, cards, body });
     await app.openHandout();
     await app.tapButton('meeting.nextPerson');
   }

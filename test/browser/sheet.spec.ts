@@ -30,10 +30,16 @@ async function expectHowToAt(app, language, expectedY) {
   await expect.poll(measureDrift).toBeLessThan(MAX_DRIFT_PX);
 }
 
+function getTermMark(app) {
+  return app.getSheetBody().getByRole('link', { name: 'récépissé' }).first();
+}
+
 test.beforeEach(async ({ app }) => {
   await app.completeOnboarding({ language: 'ar' });
   await app.openNeed('find-social-housing');
   await app.openSheet(SHEET_ID);
+  // The body is rendered again when the glossary arrives.
+  await getTermMark(app).waitFor();
 });
 
 test('"Also in French" keeps the reading position, with no network', async ({ app }) => {
@@ -74,9 +80,9 @@ test('the language button leaves the app’s language and back stack alone', asy
 });
 
 test('one tap explains a French term in both languages', async ({ app, page }) => {
-  const { term, explanations } = await fetchTerm('recepisse');
+  const { explanations } = await fetchTerm('recepisse');
 
-  await app.getSheetBody().getByRole('link', { name: term }).first().tap();
+  await getTermMark(app).tap();
 
   await expect(page.getByRole('dialog')).toContainText(matchSubstring(explanations.ar));
   await expect(page.getByRole('dialog')).toContainText(matchSubstring(explanations.fr));

@@ -41,7 +41,9 @@ function inspectLayout(): string[] {
     const overflows = wordBox => containerBoxes.some(outer => exceedsWidth(wordBox, outer));
     if (listWordBoxes(element).some(overflows)) return 'has text outside its box';
 
-    const isTarget = element.matches(CONTROLS) && style.display !== 'inline';
+    const isInlineLink =
+      element.matches('a, [role=link]') && /^inline(-block)?$/.test(style.display);
+    const isTarget = element.matches(CONTROLS) && !isInlineLink;
     if (isTarget && Math.round(Math.min(box.width, box.height)) < MIN_TARGET_SIZE) {
       return `is a target of ${Math.round(box.width)}x${Math.round(box.height)}`;
     }

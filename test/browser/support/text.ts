@@ -16,6 +16,10 @@ export const matchPrefix = (text: string): RegExp =>
 export const matchText = (text: string): RegExp =>
   new RegExp(`${matchPrefix(text).source}${DIRECTION_MARKS}$`);
 
+export function stripDirectionMarks(text: string): string {
+  return text.replace(new RegExp(DIRECTION_MARKS, 'g'), '');
+}
+
 /** The ASCII characters of a one-line element, in the order in which they are drawn from the left. */
 export function readVisualOrder(locator: Locator): Promise<string> {
   return locator.evaluate(element => {
