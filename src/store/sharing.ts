@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Language } from '../../domain/languages';
-import { buildShareLink } from '../../domain/shareLinks';
+import { buildPrintLink, buildShareLink } from '../../domain/shareLinks';
 import { useAppContext } from './appContext';
 import { useSetToast } from './toast';
 
@@ -41,12 +41,15 @@ export function useSheetSharing(sheetIds: string[], lang: Language): SheetSharin
   const shareText = useShareText();
   const openUrl = useOpenUrl();
   const link = buildShareLink(services.publicUrl, sheetIds, lang);
+  // Android and iOS would hand a shared link back to the app, not to a browser.
+  const printLink =
+    Platform.OS === 'web' ? link : buildPrintLink(services.publicUrl, sheetIds, lang);
   return {
     link,
     shareMessage: async message => {
       if (await shareText(message)) usage.trackEvent({ name: 'sheet_shared' });
     },
-    openPrintPage: () => openUrl(link),
+    openPrintPage: () => openUrl(printLink),
   };
 }
 
