@@ -11,6 +11,7 @@ import {
 } from './DeviceStorage';
 
 const GUIDE_PREFIX = 'guide:';
+const SHEET_PREFIX = `${GUIDE_PREFIX}sheet:`;
 /** Keeps each value far below the 2 MB that Android can read back. */
 const SUMMARIES_PER_PART = 200;
 
@@ -44,7 +45,7 @@ function getSummaryPartKey(partIndex: number): StorageKey<Guide['sheets']> {
 }
 
 function getSheetKey({ id, revision }: SheetRevision): StorageKey<Sheet> {
-  return { name: `${GUIDE_PREFIX}sheet:${id}:${revision}`, schema: sheetSchema };
+  return { name: `${SHEET_PREFIX}${id}:${revision}`, schema: sheetSchema };
 }
 
 /**
@@ -80,7 +81,7 @@ export class GuideRepository {
   }
 
   writeSheetRevision(sheetRevision: SheetRevision, sheet: Sheet): Promise<void> {
-    return this.cache.writeWithEviction(encodeEntry(getSheetKey(sheetRevision), sheet));
+    return this.writeOrRollBack(encodeEntry(getSheetKey(sheetRevision), sheet));
   }
 
   /** Makes `guide`, whose sheets are already written, the current copy, and drops the rest. */
@@ -93,7 +94,7 @@ export class GuideRepository {
       ),
       encodeEntry(STATUS_KEY, status),
     );
-    await this.cache.writeWithEviction(entries);
+    await this.writeOrRollBack(entries);
     this.loadedGuide = Promise.resolve({ payload: guide, fetchedAt: status.fetchedAt });
 
     const usedNames = new Set([
@@ -107,6 +108,19 @@ export class GuideRepository {
   async removeGuide(): Promise<void> {
     await this.storage.removeKeys(await this.storage.listKeyNames(GUIDE_PREFIX));
     this.loadedGuide = undefined;
+  }
+
+  /** A download that does not fit is discarded, or it would leave no room for the user's data. */
+  private async writeOrRollBack(entries: StorageEntries): Promise<void> {
+    try {
+      await this.cache.writeWithEviction(entries);
+    } catch (error) {
+      const committedSheets = (await this.readGuide())?.payload.sheets ?? [];
+      const committedNames = new Set(committedSheets.map(sheet => getSheetKey(sheet).name));
+      const storedNames = await this.storage.listKeyNames(SHEET_PREFIX);
+      await this.storage.removeKeys(storedNames.filter(name => !committedNames.has(name)));
+      throw error;
+    }
   }
 
   private async loadGuide(): Promise<CacheEntry<Guide> | undefined> {

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useRecoilValue, useSetRecoilState } from 'recoil';
 import type { Sheet } from '../../domain/content';
-import { LIMITS } from '../../domain/limits';
 import { type Favourite, FavouriteLimitError } from '../db/FavouriteRepository';
 import { splitIntoChunks } from '../utils/chunks';
 import { useAppContext } from './appContext';
@@ -12,6 +11,9 @@ import type { Content } from './content/useResources';
 import { useReportSaveFailure, useSetToast } from './toast';
 
 export type { Favourite };
+
+/** At about 5 kB a compressed sheet, a batch takes half the request timeout at 400 kbit/s. */
+const REFRESH_BATCH_SIZE = 50;
 
 export interface FavouriteToggle {
   isFavourite: boolean;
@@ -83,12 +85,34 @@ export function useFavourite(sheetId: string, sheet: Sheet | null | undefined): 
   return { isFavourite: favourite !== undefined, toggleFavourite };
 }
 
+/**
+ * The returned function asks the server about `sheetIds`, updates the favourites among them, and
+ * marks the withdrawn ones in the cache and on open screens too. It rejects when a request fails.
+ */
+export function useRefreshSheets(): (sheetIds: string[]) => Promise<void> {
+  const { database, loader, services } = useAppContext();
+  const publishChange = usePublishChange();
+  return useCallback(
+    async sheetIds => {
+      for (const batchIds of splitIntoChunks(sheetIds, REFRESH_BATCH_SIZE)) {
+        const batch = await services.contentApi.getSheetBatch(batchIds);
+        const fetchedAt = Date.now();
+        await publishChange(database.favourites.applyBatch({ payload: batch, fetchedAt }));
+        for (const sheetId of batch.unavailableIds) {
+          loader.storeAnswer(getSheetResource(sheetId), { payload: null, fetchedAt });
+        }
+      }
+    },
+    [database, loader, services, publishChange],
+  );
+}
+
 /** The favourites, newest first. While `isVisible`, stale ones are refreshed in batches. */
 export function useFavourites(isVisible: boolean): Content<Favourite[]> {
-  const { database, services } = useAppContext();
+  const { database } = useAppContext();
   const favourites = useRecoilValue(favouritesAtom);
   const foregroundCount = useRecoilValue(foregroundCountAtom);
-  const publishChange = usePublishChange();
+  const refreshSheets = useRefreshSheets();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -99,16 +123,13 @@ export function useFavourites(isVisible: boolean): Content<Favourite[]> {
         .filter(({ fetchedAt }) => hasExpired(fetchedAt, maxAgeMs))
         .map(({ sheetId }) => sheetId);
       try {
-        for (const sheetIds of splitIntoChunks(staleIds, LIMITS.sheetBatchSize)) {
-          const payload = await services.contentApi.getSheetBatch(sheetIds);
-          await publishChange(database.favourites.applyBatch({ payload, fetchedAt: Date.now() }));
-        }
+        await refreshSheets(staleIds);
         setHasFailed(false);
       } catch {
         setHasFailed(true);
       }
     },
-    [database, services, publishChange],
+    [database, refreshSheets],
   );
 
   const isLoading = favourites === undefined;

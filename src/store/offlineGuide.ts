@@ -7,6 +7,8 @@ import { foregroundCountAtom, guideProgressAtom, guideStatusAtom } from './atoms
 import { hasExpired } from './content/ContentLoader';
 import { downloadGuide, GuideRequestError } from './content/downloadGuide';
 import { SHEET_MAX_AGE_MS } from './content/resources';
+import { listDroppedIds, listSavedSheets } from './content/savedSheets';
+import { useRefreshSheets } from './favourites';
 import { useReportSaveFailure, useSetToast } from './toast';
 
 /** How often a stale guide is retried while the app stays in the foreground. */
@@ -23,17 +25,23 @@ export interface OfflineGuide {
 }
 
 function useDownloadGuide(): (departmentCode: string | null | undefined) => Promise<void> {
-  const { services, database } = useAppContext();
+  const { services, database, usage } = useAppContext();
   const setStatus = useSetRecoilState(guideStatusAtom);
   const [progress, setProgress] = useRecoilState(guideProgressAtom);
+  const refreshSheets = useRefreshSheets();
   return async departmentCode => {
     if (progress !== undefined) return;
     setProgress(0);
     try {
       const { contentApi } = services;
+      const previousSheets = await listSavedSheets(database);
       setStatus(
         await downloadGuide(contentApi, database, departmentCode ?? undefined, setProgress),
       );
+      usage.trackEvent({ name: 'guide_saved' });
+      // A dropped sheet may have moved, so only the API's answer can mark it as withdrawn. After a
+      // failure, its other copies are checked when they expire.
+      await refreshSheets(await listDroppedIds(database, previousSheets)).catch(() => undefined);
     } finally {
       setProgress(undefined);
     }

@@ -69,10 +69,14 @@ export class ContentLoader {
       resource.readSavedCopy?.(this.database),
     ]);
     const state = this.getState(resource);
-    const copy = chooseBestCopy(state.copy, chooseBestCopy(cachedCopy, savedCopy));
-    const isFresh = copy && !copy.isPartial && !hasExpired(copy.fetchedAt, resource.maxAgeMs);
-    if (copy !== state.copy) this.updateState(resource, { copy, isLoading: !isFresh });
-    if (!isFresh || state.hasFailed) await this.refreshResource(resource);
+    const copies: (ContentCopy<Payload> | undefined)[] = [state.copy ?? cachedCopy, savedCopy];
+    // Fresh copies are compared first, or one that is dated in the future would always win.
+    const freshCopy = copies
+      .filter(copy => copy && !copy.isPartial && !hasExpired(copy.fetchedAt, resource.maxAgeMs))
+      .reduce(chooseBestCopy, undefined);
+    const copy = freshCopy ?? copies.reduce(chooseBestCopy);
+    if (copy !== state.copy) this.updateState(resource, { copy, isLoading: !freshCopy });
+    if (!freshCopy || state.hasFailed) await this.refreshResource(resource);
   }
 
   /** Always asks the server. A failure keeps the current copy and never rejects. */
@@ -87,13 +91,18 @@ export class ContentLoader {
     return pendingFetch;
   }
 
+  /** Publishes and caches an answer that the server has just given. */
+  storeAnswer<Payload>(resource: Resource<Payload>, copy: CacheEntry<Payload>): void {
+    this.updateState(resource, { copy, isLoading: false, hasFailed: false });
+    // A failed cache write loses nothing of the user's: the answer is fetched again next time.
+    this.database.cache.writeEntry(resource, copy).catch(() => undefined);
+  }
+
   private async fetchResource<Payload>(resource: Resource<Payload>): Promise<void> {
     this.updateState(resource, { isLoading: true });
     try {
-      const copy = { payload: await resource.fetchPayload(this.api), fetchedAt: Date.now() };
-      this.updateState(resource, { copy, isLoading: false, hasFailed: false });
-      // A failed cache write loses nothing of the user's: the answer is fetched again next time.
-      this.database.cache.writeEntry(resource, copy).catch(() => undefined);
+      const payload = await resource.fetchPayload(this.api);
+      this.storeAnswer(resource, { payload, fetchedAt: Date.now() });
     } catch {
       this.updateState(resource, { isLoading: false, hasFailed: true });
       this.onRequestFailure();

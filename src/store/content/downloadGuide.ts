@@ -29,6 +29,8 @@ export async function downloadGuide(
   onProgress: (fraction: number) => void,
 ): Promise<GuideStatus> {
   const guide = await api.getGuide(departmentCode).catch(throwRequestError);
+  // Taken now, so that a slow download does not supersede answers that arrive meanwhile.
+  const fetchedAt = Date.now();
   const byteCountById = new Map<string, number>();
   for (const summary of guide.sheets) {
     const storedSheet = await repository.readSheetRevision(summary);
@@ -57,7 +59,7 @@ export async function downloadGuide(
     departmentName: guide.departmentName,
     sheetCount: savedGuide.sheets.length,
     byteCount: [...byteCountById.values()].reduce((sum, count) => sum + count, countBytes(savedGuide)),
-    fetchedAt: Date.now(),
+    fetchedAt,
   };
   await repository.commitGuide(savedGuide, status);
   return status;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useRecoilValue } from 'recoil';
 import { useAppContext } from '../appContext';
-import { foregroundCountAtom } from '../atoms';
+import { foregroundCountAtom, guideStatusAtom } from '../atoms';
 import type { ContentCopy, Resource } from './ContentLoader';
 
 export interface LoadStatus {
@@ -18,12 +18,13 @@ export interface Content<Data> extends LoadStatus {
   data: Data | undefined;
 }
 
-/** Loads `resources` on mount, when they change and when the app returns to the foreground. */
+/** Loads `resources` on mount, when they or the offline guide change, and on each foregrounding. */
 export function useResources<Payload>(
   resources: Resource<Payload>[],
 ): LoadStatus & { copies: (ContentCopy<Payload> | undefined)[] } {
   const { loader } = useAppContext();
   const foregroundCount = useRecoilValue(foregroundCountAtom);
+  const guideStatus = useRecoilValue(guideStatusAtom);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   useSyncExternalStore(loader.subscribe, () =>
@@ -34,7 +35,7 @@ export function useResources<Payload>(
   const loadResources = useEffectEvent(() => {
     resources.forEach(resource => loader.loadResource(resource));
   });
-  useEffect(() => loadResources(), [resourceNames, foregroundCount]);
+  useEffect(() => loadResources(), [resourceNames, foregroundCount, guideStatus]);
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
