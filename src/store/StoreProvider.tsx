@@ -41,6 +41,8 @@ async function openStore(services: Services, restartApp: () => void): Promise<St
 
   const usage = new UsageTracker(services.monitoring, database);
   if (profile.analyticsConsent) usage.startTracking(eventQueue);
+  // The app can be closed between saving a withdrawal of consent and erasing the install id.
+  else if (eventQueue) usage.stopTracking().catch(() => undefined);
   usage.trackEvent({ name: 'app_opened', language: profile.language });
   const loader = new ContentLoader(services.contentApi, database, () =>
     usage.trackEvent({ name: 'request_failed' }),

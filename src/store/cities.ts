@@ -3,7 +3,7 @@ import { type CityPoint, type CityTablePart, findNearestCities } from '../../dom
 import type { City } from '../../domain/content';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { useAppContext } from './appContext';
-import type { ContentLoader } from './content/ContentLoader';
+import type { ContentLoader, Resource } from './content/ContentLoader';
 import { getCitySearchResource, getCityTableResource } from './content/resources';
 import { type Content, useResource } from './content/useResources';
 import { useProfile, useUpdateProfile } from './profile';
@@ -24,28 +24,41 @@ export function useCitySearch(text: string): Content<City[]> {
   return useResource(query ? getCitySearchResource(query) : undefined);
 }
 
-/** Resolves to an empty list unless every part is there, and all are of one version. */
-async function loadCityTable(
+/** Resolves to an empty list unless every part is there. */
+async function loadParts(
   loader: ContentLoader,
+  loadPart: (resource: Resource<CityTablePart>) => Promise<void>,
   onProgress: (fraction: number) => void,
 ): Promise<CityTablePart[]> {
   const parts: CityTablePart[] = [];
   do {
     const resource = getCityTableResource(parts.length);
-    const getUsablePart = (): CityTablePart | undefined => {
-      const part = loader.getState(resource).copy?.payload;
-      return parts.length === 0 || part?.version === parts[0].version ? part : undefined;
-    };
-    await loader.loadResource(resource);
-    if (!getUsablePart() && !loader.getState(resource).hasFailed) {
-      await loader.refreshResource(resource);
-    }
-    const part = getUsablePart();
+    await loadPart(resource);
+    const part = loader.getState(resource).copy?.payload;
     if (!part) return [];
     parts.push(part);
     onProgress(parts.length / part.partCount);
   } while (parts.length < parts[0].partCount);
   return parts;
+}
+
+function haveOneVersion(parts: CityTablePart[]): boolean {
+  return parts.every(part => part.version === parts[0].version);
+}
+
+/** Parts cached at different times can be of different versions; all are then fetched again. */
+async function loadCityTable(
+  loader: ContentLoader,
+  onProgress: (fraction: number) => void,
+): Promise<CityTablePart[]> {
+  const parts = await loadParts(loader, resource => loader.loadResource(resource), onProgress);
+  if (haveOneVersion(parts)) return parts;
+  const freshParts = await loadParts(
+    loader,
+    resource => loader.refreshResource(resource),
+    onProgress,
+  );
+  return haveOneVersion(freshParts) ? freshParts : [];
 }
 
 /** "Use my location". The position is matched on the device, and is neither stored nor sent. */

@@ -10,10 +10,13 @@ export const MEETING_IDLE_TIMEOUT_MS = 4 * 3_600_000;
 /** Activity is recorded, and expiry checked, at this resolution. */
 const ACTIVITY_INTERVAL_MS = 60_000;
 
+/** Absolute, so that a clock that was set back cannot keep a meeting open. */
+function getIdleDurationMs(meeting: Meeting): number {
+  return Math.abs(Date.now() - meeting.lastActiveAt);
+}
+
 function dropIfExpired(meeting: Meeting | undefined): Meeting | undefined {
-  return meeting && Date.now() - meeting.lastActiveAt < MEETING_IDLE_TIMEOUT_MS
-    ? meeting
-    : undefined;
+  return meeting && getIdleDurationMs(meeting) < MEETING_IDLE_TIMEOUT_MS ? meeting : undefined;
 }
 
 export function useMeeting(): Meeting | undefined {
@@ -52,7 +55,7 @@ export function useRecordMeetingActivity(): () => void {
   const setMeeting = useSetRecoilState(meetingAtom);
   return useCallback(() => {
     setMeeting(meeting => {
-      if (!meeting || Date.now() - meeting.lastActiveAt < ACTIVITY_INTERVAL_MS) return meeting;
+      if (!meeting || getIdleDurationMs(meeting) < ACTIVITY_INTERVAL_MS) return meeting;
       return dropIfExpired(meeting) && { ...meeting, lastActiveAt: Date.now() };
     });
   }, [setMeeting]);

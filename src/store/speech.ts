@@ -50,6 +50,8 @@ export function useSpeech(): Speech {
 
   async function startSpeaking(segments: SpeechSegment[]): Promise<void> {
     activeSegments.current = segments;
+    // An earlier attempt's "no voice" message would contradict this one.
+    setToast(undefined);
     await speakSegments(segments).catch(() => setToast({ messageKey: 'sheet.speechFailed' }));
     if (activeSegments.current === segments) stopSpeaking();
   }
