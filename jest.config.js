@@ -17,13 +17,17 @@ module.exports = {
       testMatch: ['<rootDir>/test/{src,acceptance}/**/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/failOnConsole.ts',
+        '<rootDir>/test/support/setupApp.ts',
+      ],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
       testMatch: ['<rootDir>/test/{assets,content,contract,domain,native,server}/**/*.test.ts'],
       transform: {
         '\\.ts$': [
