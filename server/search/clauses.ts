@@ -1,7 +1,7 @@
 import type { Language } from '../../domain/languages';
 import { computeRarity } from './invertedIndex';
 import { findPhrases } from './phrases';
-import type { QueryWord, Variant, VariantKind } from './queryWords';
+import { isSentence, type QueryWord, type Variant, type VariantKind } from './queryWords';
 import type { SearchIndex } from './searchIndex';
 import { findOccurrences } from './synonyms';
 import type { Token } from './vocabulary';
@@ -13,7 +13,8 @@ const CONFIDENCE: Record<'knownWord' | 'unknownWord', Record<VariantKind, number
 };
 const SYNONYM_CONFIDENCE = 0.8;
 const MIN_LIKELY_CONFIDENCE = 0.5;
-const STOP_WORD_FACTOR = 0.5;
+/** Among a few words a stop word was typed on purpose; in a sentence it is grammar. */
+const STOP_WORD_FACTORS = { keywords: 0.5, sentence: 0.2 };
 /** A shorter prefix has too many completions for their synonyms to be relevant. */
 const MIN_SYNONYM_PREFIX_LENGTH = 4;
 
@@ -43,7 +44,7 @@ function computeLowestRarity(variants: Variant[]): number {
   );
 }
 
-function weighVariants(word: QueryWord): Alternative[] {
+function weighVariants(word: QueryWord, stopWordFactor: number): Alternative[] {
   const selectVariants = (...kinds: VariantKind[]): Variant[] =>
     word.variants.filter(variant => !word.isKnown || kinds.includes(variant.kind));
   // Without these two bounds a rare variant would outscore the common word that the user meant.
@@ -55,7 +56,7 @@ function weighVariants(word: QueryWord): Alternative[] {
     const confidence = getConfidence(word, variant);
     const ownRarity = Math.min(computeRarity(index, postings.length), typedRarity);
     const rarity = (ownRarity + familyRarity) / 2;
-    const weight = confidence * rarity * (token.isStopWord ? STOP_WORD_FACTOR : 1);
+    const weight = confidence * rarity * (token.isStopWord ? stopWordFactor : 1);
     return { tokens: [token], postings, weight, isLikely: confidence >= MIN_LIKELY_CONFIDENCE };
   });
 }
@@ -99,8 +100,9 @@ function addSynonyms(
 
 export function buildClauses(index: SearchIndex, words: QueryWord[], lang: Language): Clause[] {
   const hasOnlyStopWords = words.every(word => word.isStopWord);
+  const stopWordFactor = STOP_WORD_FACTORS[isSentence(words.length) ? 'sentence' : 'keywords'];
   const clauses = words.map(word => ({
-    alternatives: weighVariants(word),
+    alternatives: weighVariants(word, stopWordFactor),
     isKeyword: hasOnlyStopWords || !word.isStopWord,
   }));
   for (const language of new Set<Language>([lang, 'fr'])) {

@@ -9,6 +9,7 @@ import { splitCompound, type Token } from './vocabulary';
 
 /** Below this length, the neighbours of a real word are other real words: wife, life. */
 const MIN_DOUBTFUL_CORRECTION_LENGTH = 6;
+const MIN_SENTENCE_WORD_COUNT = 5;
 
 export type VariantKind = 'exact' | 'inflection' | 'completion' | 'oneTypo' | 'twoTypos';
 
@@ -71,7 +72,7 @@ function expandWord(
   { corpus, thesauri }: SearchIndex,
   spelling: string,
   lang: Language,
-  isLast: boolean,
+  { isLast, isInSentence }: { isLast: boolean; isInSentence: boolean },
 ): QueryWord {
   const text = foldText(spelling, lang);
   const isStop = isStopWord(text, lang);
@@ -84,7 +85,9 @@ function expandWord(
     ),
   );
   const isKnown = knownLanguage !== undefined;
-  const typoBudget = isKnown ? Math.min(getTypoBudget(text), isLong ? 1 : 0) : getTypoBudget(text);
+  // A known word can be a typo for another, which matters only when few other words carry the query.
+  const knownWordBudget = isLong && !isInSentence ? 1 : 0;
+  const typoBudget = Math.min(getTypoBudget(text), isKnown ? knownWordBudget : Infinity);
 
   const variants = languages.flatMap(language => {
     const index = corpus.indexes[language];
@@ -106,14 +109,19 @@ function expandWord(
   return { spelling, text, isStopWord: isStop, isKnown, variants, nameVariants };
 }
 
+export function isSentence(wordCount: number): boolean {
+  return wordCount >= MIN_SENTENCE_WORD_COUNT;
+}
+
 export function parseQuery(index: SearchIndex, query: string, lang: Language): QueryWord[] {
   const { vocabulary } = index.corpus.indexes[lang];
   const spellings = splitWords(query).flatMap(({ text }) => {
     const parts = splitCompound(text);
     return parts.length === 0 || vocabulary.findByText(foldText(text, lang)) ? [text] : parts;
   });
+  const isInSentence = isSentence(spellings.length);
   return spellings.map((spelling, position) =>
-    expandWord(index, spelling, lang, position === spellings.length - 1),
+    expandWord(index, spelling, lang, { isLast: position === spellings.length - 1, isInSentence }),
   );
 }
 
