@@ -16,7 +16,6 @@ import { TermCard } from '../components/TermCard';
 import { ThemeGrid } from '../components/ThemeGrid';
 import { useAudience } from '../store/audience';
 import { useThemes } from '../store/catalogue';
-import { useMeeting } from '../store/meeting';
 import { type SearchOutcome, useSearch } from '../store/search';
 import type { ScreenProps } from './navigation/routes';
 import { ResultCard } from './shared/ResultCard';
@@ -46,7 +45,7 @@ function SearchHits({
   );
 }
 
-function SearchForm({ onSelectTheme }: { onSelectTheme: (themeId: string) => void }): ReactNode {
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const { language, isMeeting } = useAudience();
   const themes = useThemes().data;
@@ -65,44 +64,33 @@ function SearchForm({ onSelectTheme }: { onSelectTheme: (themeId: string) => voi
   const isEmpty = !isTooShort && !isSearching && !hasHits;
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
-      <ScreenHeading>{t('tabs.search')}</ScreenHeading>
-      <SearchField
-        ref={inputRef}
-        label={t('search.fieldLabel')}
-        placeholder={t('search.placeholder')}
-        value={text}
-        onChangeText={setText}
-      />
-      {isTooShort && (
-        <AppText color="mutedInk" aria-live="polite">
-          {t(isBlank ? 'search.hint' : 'search.tooShort')}
-        </AppText>
-      )}
-      {outcome && <SearchHits outcome={outcome} onRetry={retrySearch} />}
-      {isSearching && !hasHits && <LoadingState />}
-      {isEmpty && <EmptyState icon={SearchX} title={t('search.empty')} />}
-      {(isBlank || isEmpty) && themes && (
-        <ThemeGrid
-          themes={themes}
-          lang={language}
-          showsFrench={isMeeting}
-          onSelect={onSelectTheme}
-        />
-      )}
-    </ScrollView>
-  );
-}
-
-export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
-  const meeting = useMeeting();
-  // The key drops the search text when a meeting expires.
-  return (
     <Screen hasBackButton={false}>
-      <SearchForm
-        key={meeting?.startedAt}
-        onSelectTheme={themeId => navigation.navigate('Needs', { themeId })}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
+        <ScreenHeading>{t('tabs.search')}</ScreenHeading>
+        <SearchField
+          ref={inputRef}
+          label={t('search.fieldLabel')}
+          placeholder={t('search.placeholder')}
+          value={text}
+          onChangeText={setText}
+        />
+        {isTooShort && (
+          <AppText color="mutedInk" aria-live="polite">
+            {t(isBlank ? 'search.hint' : 'search.tooShort')}
+          </AppText>
+        )}
+        {outcome && <SearchHits outcome={outcome} onRetry={retrySearch} />}
+        {isSearching && !hasHits && <LoadingState />}
+        {isEmpty && <EmptyState icon={SearchX} title={t('search.empty')} />}
+        {(isBlank || isEmpty) && themes && (
+          <ThemeGrid
+            themes={themes}
+            lang={language}
+            showsFrench={isMeeting}
+            onSelect={themeId => navigation.navigate('Needs', { themeId })}
+          />
+        )}
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { useRecoilState, useRecoilValue, useSetRecoilState } from 'recoil';
 import type { Meeting } from '../db/records';
 import type { Audience } from '../utils/audience';
@@ -72,4 +72,15 @@ export function useMeetingExpiry(): void {
     const timer = setInterval(() => setMeeting(dropIfExpired), ACTIVITY_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isActive, foregroundCount, setMeeting]);
+}
+
+/** Calls `onExpiry` when a meeting ends by itself, and not when the user ends it. */
+export function useMeetingExpiryListener(onExpiry: () => void): void {
+  const meeting = useMeeting();
+  const previousMeeting = useRef(meeting);
+  useEffect(() => {
+    const endedMeeting = meeting ? undefined : previousMeeting.current;
+    previousMeeting.current = meeting;
+    if (endedMeeting && !dropIfExpired(endedMeeting)) onExpiry();
+  }, [meeting, onExpiry]);
 }

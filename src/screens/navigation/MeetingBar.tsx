@@ -13,12 +13,17 @@ import { layout } from '../../components/layout';
 import { RADIUS, SPACE } from '../../components/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useUpdateAudience } from '../../store/audience';
-import { useEndMeeting, useMeeting } from '../../store/meeting';
+import { useEndMeeting, useMeeting, useMeetingExpiryListener } from '../../store/meeting';
 import { AudienceDialog } from '../shared/AudienceDialog';
 import { resetToHome } from './routes';
 
+interface MeetingBarProps {
+  onOpenHandout: () => void;
+  onExpiry: () => void;
+}
+
 /** Stays on screen during a meeting, in the same colours in light and dark mode. */
-export function MeetingBar({ onOpenHandout }: { onOpenHandout: () => void }): ReactNode {
+export function MeetingBar({ onOpenHandout, onExpiry }: MeetingBarProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -27,6 +32,7 @@ export function MeetingBar({ onOpenHandout }: { onOpenHandout: () => void }): Re
   const updateAudience = useUpdateAudience();
   const endMeeting = useEndMeeting();
   const [isEditing, setIsEditing] = useState(false);
+  useMeetingExpiryListener(onExpiry);
   if (!meeting) return null;
 
   const summary = [t(`language.${meeting.language}`), meeting.cityName].filter(Boolean).join(' · ');

@@ -46,6 +46,8 @@ export function TabNavigator(): ReactNode {
       layout={({ children, state, navigation }) => (
         <>
           <MeetingBar
+            // Only the tabs are reset: a link that has just opened on top of them stays.
+            onExpiry={() => navigation.reset({ routes: [{ name: 'ExploreTab' }] })}
             onOpenHandout={() =>
               navigation.navigate(state.routes[state.index].name, { screen: 'Handout', pop: true })
             }

@@ -89,6 +89,23 @@ describe('expiry', () => {
     expect(services.storage.listKeys('meeting')).toEqual([]);
   });
 
+  test('closes what the person was reading', async () => {
+    await launchArabicMeeting();
+    await pressButton('السكن');
+    await suspendApp(4 * HOUR_MS);
+
+    expect(screen.getByText(en.home.title)).toBeOnTheScreen();
+  });
+
+  test('erases the search text', async () => {
+    await launchArabicMeeting();
+    await searchGuide('logement');
+    await suspendApp(4 * HOUR_MS);
+    await openTab('Search');
+
+    expect(screen.queryByDisplayValue('logement')).not.toBeOnTheScreen();
+  });
+
   test('is postponed by a touch', async () => {
     await launchArabicMeeting();
     await suspendApp(3 * HOUR_MS);
