@@ -22,6 +22,6 @@ export function buildLinkingOptions({
     },
     // Only shared links may come from outside: the other screens trust their parameters.
     getStateFromPath: (path, config) =>
-      /^\/?s\//.test(path) ? getStateFromPath(path, config) : undefined,
+      /^\/?s\//.test(path) ? getStateFromPath(path.split('#')[0], config) : undefined,
   };
 }

@@ -17,6 +17,12 @@ describe('a shared link opens its sheet', () => {
     expect(getHeading(LILLE_TITLE)).toBeOnTheScreen();
   });
 
+  test('when a fragment follows its language', async () => {
+    await launchApp({ initialUrl: `${LILLE_LINK}#sheet-1` });
+
+    expect(getHeading(LILLE_TITLE)).toBeOnTheScreen();
+  });
+
   test('with the app in the background', async () => {
     await launchApp();
     await changeAppState('background');
