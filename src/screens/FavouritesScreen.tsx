@@ -77,6 +77,7 @@ export function FavouritesScreen(): ReactNode {
   return (
     <Screen hasBackButton={false}>
       <FlatList
+        testID="favourites-list"
         data={favourites.data}
         keyExtractor={favourite => favourite.sheetId}
         initialNumToRender={6}

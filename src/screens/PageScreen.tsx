@@ -11,9 +11,11 @@ import { useInterfaceLanguage } from '../components/appearance';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { ScreenHeading } from '../components/Headings';
+import { Languages } from '../components/icons';
 import { layout } from '../components/layout';
 import { BodyRow } from '../components/markdown/BodyRow';
 import { MarkdownActionsContext } from '../components/markdown/MarkdownContext';
+import { Notice } from '../components/Notice';
 import { Toggle } from '../components/Toggle';
 import { usePage } from '../store/catalogue';
 import { useProfile } from '../store/profile';
@@ -40,10 +42,12 @@ function ConsentCard(): ReactNode {
 function PageBody({ page }: { page: StaticPage }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const { text, lang } = localize(page.bodies, useInterfaceLanguage());
+  const language = useInterfaceLanguage();
+  const { text, lang } = localize(page.bodies, language);
   const rows = useMemo(() => listRows(splitSections(parseMarkdown({ text, lang }))), [text, lang]);
   return (
     <MarkdownActionsContext value={{ onOpenUrl: openUrl }}>
+      {lang !== language && <Notice icon={Languages} text={t('notice.untranslated')} />}
       <View>
         {rows.map((row, index) => (
           <BodyRow key={index} row={row} lang={lang} />

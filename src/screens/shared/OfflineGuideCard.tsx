@@ -42,14 +42,16 @@ export function OfflineGuideCard({ cityCode }: { cityCode: string | undefined })
     <Card>
       {status && <GuideSummary status={status} />}
       {!isIdle && <ProgressBar label={t('guide.downloading')} fraction={progress} />}
-      {isIdle && coversCity && (
+      {isIdle && status && (
         <View style={layout.spread}>
-          <Button
-            variant="plain"
-            icon={RefreshCw}
-            label={t('action.refresh')}
-            onPress={saveGuide}
-          />
+          {coversCity && (
+            <Button
+              variant="plain"
+              icon={RefreshCw}
+              label={t('action.refresh')}
+              onPress={saveGuide}
+            />
+          )}
           <Button variant="plain" icon={Trash} label={t('action.remove')} onPress={removeGuide} />
         </View>
       )}
