@@ -8,8 +8,22 @@ import type { Token } from './vocabulary';
 
 /** How likely it is that a variant is what the user means. */
 const CONFIDENCE: Record<'knownWord' | 'unknownWord', Record<VariantKind, number>> = {
-  knownWord: { exact: 1, inflection: 0.75, completion: 0.6, oneTypo: 0.3, twoTypos: 0.15 },
-  unknownWord: { exact: 1, inflection: 0.9, completion: 1, oneTypo: 0.9, twoTypos: 0.6 },
+  knownWord: {
+    exact: 1,
+    inflection: 0.75,
+    derivation: 0.6,
+    completion: 0.6,
+    oneTypo: 0.3,
+    twoTypos: 0.15,
+  },
+  unknownWord: {
+    exact: 1,
+    inflection: 0.9,
+    derivation: 0.6,
+    completion: 1,
+    oneTypo: 0.9,
+    twoTypos: 0.6,
+  },
 };
 const SYNONYM_CONFIDENCE = 0.8;
 const MIN_LIKELY_CONFIDENCE = 0.5;
@@ -67,7 +81,9 @@ function listLikelyStems(word: QueryWord, lang: Language): Set<string> {
       variant.index.vocabulary.lang === lang &&
       (variant.kind === 'exact' ||
         variant.kind === 'inflection' ||
-        (!word.isKnown && word.text.length >= MIN_SYNONYM_PREFIX_LENGTH)),
+        (!word.isKnown &&
+          variant.kind !== 'derivation' &&
+          word.text.length >= MIN_SYNONYM_PREFIX_LENGTH)),
   );
   return new Set(variants.map(variant => variant.token.stem));
 }
@@ -85,15 +101,17 @@ function addSynonyms(
   }));
   const matches = findPhrases(thesauri[lang].synonymsByFirstStem, keyedWords);
   for (const { phrase, wordIndexes } of matches) {
-    const typedCount = findOccurrences(phrase, index).postings.length;
-    for (const synonym of phrase.group) {
+    // A group is one concept with one rarity, which also bounds the weight of the typed words.
+    const counts = phrase.group.map(synonym => findOccurrences(synonym, index).postings.length);
+    const rarity = computeRarity(index, Math.max(...counts));
+    const synonymAlternatives = phrase.group.map(synonym => {
       const { tokens, postings } = findOccurrences(synonym, index);
-      const rarity = computeRarity(index, Math.max(postings.length, typedCount));
-      // The typed phrase counts as a whole too, or a synonym would outscore its commoner words.
-      const isTypedPhrase = synonym === phrase && phrase.keys.length > 1;
-      const weight = (isTypedPhrase ? 1 : SYNONYM_CONFIDENCE) * rarity;
-      const alternative = { tokens, postings, weight, isLikely: true };
-      for (const wordIndex of wordIndexes) clauses[wordIndex].alternatives.push(alternative);
+      return { tokens, postings, weight: SYNONYM_CONFIDENCE * rarity, isLikely: true };
+    });
+    for (const { alternatives } of wordIndexes.map(wordIndex => clauses[wordIndex])) {
+      const maxWeight = alternatives.reduce((max, { weight }) => Math.max(max, weight), rarity);
+      for (const alternative of alternatives) alternative.weight *= rarity / maxWeight;
+      alternatives.push(...synonymAlternatives.map(alternative => ({ ...alternative })));
     }
   }
 }

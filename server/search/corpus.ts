@@ -7,7 +7,6 @@ import {
   type InvertedIndex,
   updateIndex,
 } from './invertedIndex';
-import type { Pause } from './timeSlicing';
 import { Vocabulary } from './vocabulary';
 
 /** Organisers and towns are apart: thousands of them would distort the rarity of French words. */
@@ -60,20 +59,17 @@ export class CorpusBuilder {
   }
 
   /** The result holds the added and the kept documents only. */
-  async buildCorpus(pause: Pause): Promise<Corpus> {
+  async buildCorpus(): Promise<Corpus> {
     const { previous, idsByKey, addedByIndex } = this;
-    const keptIds = new Set(idsByKey.values());
+    const idLimit = Math.max(previous.idLimit, this.nextId);
+    const isKept = new Uint8Array(idLimit);
+    for (const id of idsByKey.values()) isKept[id] = 1;
     const indexes = { ...previous.indexes };
     for (const name of INDEX_NAMES) {
-      indexes[name] = await updateIndex(
-        indexes[name],
-        keptIds,
-        addedByIndex.get(name) ?? [],
-        pause,
-      );
+      indexes[name] = await updateIndex(indexes[name], isKept, addedByIndex.get(name) ?? []);
       addedByIndex.delete(name);
     }
-    return { indexes, idsByKey, idLimit: Math.max(previous.idLimit, this.nextId) };
+    return { indexes, idsByKey, idLimit };
   }
 
   private analyzeDocument(document: Document): number {

@@ -8,6 +8,8 @@ const EXCERPT_LENGTH = 140;
 /** How much text precedes the first match when the start of the passage is cut. */
 const LEAD_LENGTH = 30;
 const ELLIPSIS = '…';
+/** A line without any of these is already plain text, and parsing is the slowest step here. */
+const MARKUP_PATTERN = /^[-+#>\d]|[*_`~[<&\\]/;
 
 export interface Passage extends LocalizedText {
   matches: TextRange[];
@@ -29,7 +31,8 @@ export function findBestLine(body: LocalizedText, spellings: ReadonlySet<string>
     const matchCount = new Set(words).size;
     if (matchCount > best.matchCount) best = { line, matchCount };
   }
-  const text = extractPlainText(markdown.parse(best.line.trim(), {}));
+  const line = best.line.trim();
+  const text = MARKUP_PATTERN.test(line) ? extractPlainText(markdown.parse(line, {})) : line;
   return highlightPassage({ text, lang: body.lang }, spellings);
 }
 

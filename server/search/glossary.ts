@@ -27,8 +27,8 @@ export function buildGlossary(terms: Term[], frenchVocabulary: Vocabulary): Glos
 function listIntendedForms({ text, isKnown, variants }: QueryWord): Set<string> {
   if (text.length < MIN_INEXACT_LENGTH) return new Set([text]);
   const singular = text.replace(/[sx]$/, '');
-  const corrections = isKnown ? [] : variants.map(variant => variant.token.text);
-  return new Set([text, singular, ...corrections]);
+  const corrections = isKnown ? [] : variants.filter(variant => variant.kind !== 'derivation');
+  return new Set([text, singular, ...corrections.map(variant => variant.token.text)]);
 }
 
 /** In a sentence, "are" is the English verb and only "ARE" is the allowance. */

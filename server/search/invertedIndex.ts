@@ -1,7 +1,8 @@
-import type { Pause } from './timeSlicing';
+import { yieldWhenDue } from './timeSlicing';
 import type { Token, Vocabulary } from './vocabulary';
 
 const IMPACT_BITS = 8;
+const TOKENS_PER_STEP = 16;
 
 /** An impact, from 1 to this, says how much a token matters in a document. */
 export const MAX_IMPACT = (1 << IMPACT_BITS) - 1;
@@ -60,28 +61,27 @@ export function computeRarity(index: InvertedIndex, matchCount: number): number 
   return matchCount <= 1 ? 1 : computeIdf(matchCount) / computeIdf(1);
 }
 
-/** Returns an index of the documents of `previous` that are in `keptIds`, and of `added`. */
+/** Returns an index of the documents of `previous` for which `isKept` holds 1, and of `added`. */
 export async function updateIndex(
   previous: InvertedIndex,
-  keptIds: ReadonlySet<number>,
+  isKept: Uint8Array,
   added: AnalyzedDocument[],
-  pause: Pause,
 ): Promise<InvertedIndex> {
   const { vocabulary } = previous;
-  const removedIds = new Set(previous.documentIds.filter(id => !keptIds.has(id)));
-  if (removedIds.size === 0 && added.length === 0) return previous;
+  const remainingIds = previous.documentIds.filter(id => isKept[id] === 1);
+  if (remainingIds.length === previous.documentIds.length && added.length === 0) return previous;
 
   async function visitPostings(visit: (tokenId: number, posting: number) => void): Promise<void> {
     for (let tokenId = 0; tokenId < previous.offsets.length - 1; tokenId++) {
       for (let index = previous.offsets[tokenId]; index < previous.offsets[tokenId + 1]; index++) {
         const posting = previous.postings[index];
-        if (!removedIds.has(unpackId(posting))) visit(tokenId, posting);
+        if (isKept[unpackId(posting)] === 1) visit(tokenId, posting);
       }
-      await pause();
+      if (tokenId % TOKENS_PER_STEP === 0) await yieldWhenDue();
     }
     for (const { id, postings } of added) {
       postings.forEach(posting => visit(unpackId(posting), packPosting(id, unpackImpact(posting))));
-      await pause();
+      await yieldWhenDue();
     }
   }
 
@@ -93,8 +93,6 @@ export async function updateIndex(
   const cursors = offsets.slice();
   await visitPostings((tokenId, posting) => (postings[cursors[tokenId]++] = posting));
 
-  const documentIds = previous.documentIds
-    .filter(id => keptIds.has(id))
-    .concat(added.map(document => document.id));
+  const documentIds = remainingIds.concat(added.map(document => document.id));
   return { vocabulary, documentIds, offsets, postings };
 }

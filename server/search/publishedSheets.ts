@@ -9,7 +9,7 @@ import {
 } from '../db/sheets';
 import { computeLookAlikeKey } from './lookAlikes';
 import { readPostalTown } from './sheetQueries';
-import type { Pause } from './timeSlicing';
+import { yieldWhenDue } from './timeSlicing';
 
 const READ_BATCH_SIZE = 200;
 
@@ -32,14 +32,13 @@ export async function readPublishedSheets(
   database: ContentDatabase,
   previousSheets: IndexedSheet[],
   indexText: (textId: string, translations: Sheet['translations']) => number,
-  pause: Pause,
 ): Promise<IndexedSheet[]> {
   const previousById = new Map<string, IndexedSheet>();
   const textsById = new Map<string, IndexedText>();
   for (const sheet of previousSheets) {
     previousById.set(sheet.record.id, sheet);
     textsById.set(sheet.record.textId, sheet.text);
-    await pause();
+    await yieldWhenDue();
   }
 
   function readText({ textId, summary }: SummaryRecord): IndexedText | undefined {
@@ -61,7 +60,7 @@ export async function readPublishedSheets(
     const sheet = previousById.get(id);
     if (sheet?.record.revision === revision) sheets.push(sheet);
     else changedIds.push(id);
-    await pause();
+    await yieldWhenDue();
   }
   for (let start = 0; start < changedIds.length; start += READ_BATCH_SIZE) {
     for (const record of listSummaries(
@@ -72,7 +71,7 @@ export async function readPublishedSheets(
       const names = [organiser, areaName, readPostalTown(database, record.id)].join('\n');
       const text = textsById.get(record.textId) ?? readText(record);
       if (text) sheets.push({ record, text, names });
-      await pause();
+      await yieldWhenDue();
     }
   }
   return sheets;

@@ -9,9 +9,12 @@ import { splitCompound, type Token } from './vocabulary';
 
 /** Below this length, the neighbours of a real word are other real words: wife, life. */
 const MIN_DOUBTFUL_CORRECTION_LENGTH = 6;
+/** Words that share this many first letters mostly share a root: register, registration. */
+const ROOT_LENGTH = 6;
 const MIN_SENTENCE_WORD_COUNT = 5;
 
-export type VariantKind = 'exact' | 'inflection' | 'completion' | 'oneTypo' | 'twoTypos';
+export type VariantKind =
+  'exact' | 'inflection' | 'derivation' | 'completion' | 'oneTypo' | 'twoTypos';
 
 /** An indexed word that a typed word can stand for. */
 export interface Variant {
@@ -60,6 +63,14 @@ function findCompletions(index: InvertedIndex, text: string): Variant[] {
     .map(token => createVariant(index, token, 'completion'));
 }
 
+function findDerivations(index: InvertedIndex, text: string): Variant[] {
+  if (text.length < ROOT_LENGTH) return [];
+  return index.vocabulary
+    .findCompletions(text.slice(0, ROOT_LENGTH))
+    .filter(token => token.text !== text)
+    .map(token => createVariant(index, token, 'derivation'));
+}
+
 function findCorrections(index: InvertedIndex, text: string, budget: number): Variant[] {
   return index.vocabulary
     .findCorrections(text, budget)
@@ -95,6 +106,7 @@ function expandWord(
     if (knownLanguage === 'en' && language === 'fr') return findExact(index, text);
     return findExact(index, text).concat(
       isStop ? [] : findInflections(index, spelling, text),
+      isInSentence && !isStop ? findDerivations(index, text) : [],
       isPrefix ? findCompletions(index, text) : [],
       isStop ? [] : findCorrections(index, text, typoBudget),
     );

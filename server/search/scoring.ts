@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections';
 import type { Clause } from './clauses';
 import { unpackId, unpackImpact } from './invertedIndex';
 import type { SearchIndex } from './searchIndex';
@@ -13,11 +14,23 @@ export interface Relevance {
   keywordMasks: Int32Array;
 }
 
-/** The result is indexed by document id. */
-function scoreDocuments(clauses: Clause[], idLimit: number): Relevance {
-  const scores = new Float32Array(idLimit);
-  const keywordMasks = new Int32Array(idLimit);
-  const clauseScores = new Float32Array(idLimit);
+interface Buffers {
+  /** Indexed by document id, as is `clauseScores`. */
+  documents: Relevance;
+  clauseScores: Float32Array;
+  sheets: Relevance;
+}
+
+/** Reused by every search, because on a large guide they are megabytes of garbage a request. */
+const buffersByIndex = new WeakMap<SearchIndex, Buffers>();
+
+function createRelevance(length: number): Relevance {
+  return { scores: new Float32Array(length), keywordMasks: new Int32Array(length) };
+}
+
+function scoreDocuments(clauses: Clause[], { documents, clauseScores }: Buffers): Relevance {
+  const scores = documents.scores.fill(0);
+  const keywordMasks = documents.keywordMasks.fill(0);
   for (const [position, { alternatives, isKeyword }] of clauses.entries()) {
     const clauseBit = 1 << Math.min(position + 1, MAX_CLAUSE_BIT);
     clauseScores.fill(0);
@@ -36,23 +49,33 @@ function scoreDocuments(clauses: Clause[], idLimit: number): Relevance {
   return { scores, keywordMasks };
 }
 
-/** The result is parallel to `index.sheets`. A sheet that is not relevant scores 0. */
+/**
+ * The result is parallel to `index.sheets` and is valid until the next call. A sheet that is not
+ * relevant scores 0.
+ */
 export function scoreSheets(index: SearchIndex, clauses: Clause[]): Relevance {
-  const documents = scoreDocuments(clauses, index.corpus.idLimit);
-  const scores = new Float32Array(index.sheets.length);
-  const keywordMasks = new Int32Array(index.sheets.length);
+  const buffers = getOrCreate(buffersByIndex, index, () => ({
+    documents: createRelevance(index.corpus.idLimit),
+    clauseScores: new Float32Array(index.corpus.idLimit),
+    sheets: createRelevance(index.sheets.length),
+  }));
+  const { scores: scoresById, keywordMasks: masksById } = scoreDocuments(clauses, buffers);
+  const { textIds, topicsIds, namesIds } = index.documentIds;
+  const scores = buffers.sheets.scores.fill(0);
+  const { keywordMasks } = buffers.sheets;
   let bestScore = 0;
-  for (const documentIds of index.documentIdColumns) {
-    for (let position = 0; position < documentIds.length; position++) {
-      scores[position] += documents.scores[documentIds[position]];
-      keywordMasks[position] |= documents.keywordMasks[documentIds[position]];
-      if (scores[position] > bestScore && keywordMasks[position] !== 0)
-        bestScore = scores[position];
-    }
+  for (let position = 0; position < scores.length; position++) {
+    const text = textIds[position];
+    const topics = topicsIds[position];
+    const names = namesIds[position];
+    keywordMasks[position] = masksById[text] | masksById[topics] | masksById[names];
+    if (keywordMasks[position] === 0) continue;
+    scores[position] = scoresById[text] + scoresById[topics] + scoresById[names];
+    bestScore = Math.max(bestScore, scores[position]);
   }
   const minScore = bestScore * MIN_SCORE_RATIO;
   for (let position = 0; position < scores.length; position++) {
-    if (scores[position] < minScore || keywordMasks[position] === 0) scores[position] = 0;
+    if (scores[position] < minScore) scores[position] = 0;
   }
   return { scores, keywordMasks };
 }

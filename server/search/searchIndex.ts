@@ -8,16 +8,16 @@ import { buildGlossary, type Glossary } from './glossary';
 import { joinLookAlikeGroup, type LookAlikeGroup } from './lookAlikes';
 import { type IndexedSheet, readPublishedSheets } from './publishedSheets';
 import { buildThesaurus, type Thesaurus } from './synonyms';
-import type { Pause } from './timeSlicing';
+import { yieldWhenDue } from './timeSlicing';
 
 /** All that a search needs of one version of the published content, except for the bodies. */
 export interface SearchIndex {
   sheets: IndexedSheet[];
   /**
    * A sheet is three documents, which other sheets can share: its text, its topics and its names.
-   * Each column is parallel to `sheets`.
+   * Each array is parallel to `sheets`.
    */
-  documentIdColumns: Int32Array[];
+  documentIds: Record<'textIds' | 'topicsIds' | 'namesIds', Int32Array>;
   /** Parallel to `sheets`; undefined for a national sheet. */
   lookAlikeGroups: (LookAlikeGroup | undefined)[];
   nationalPositions: number[];
@@ -46,12 +46,11 @@ function createTopicsReader(
 async function buildThesauri(
   database: ContentDatabase,
   corpus: Corpus,
-  pause: Pause,
 ): Promise<Record<Language, Thesaurus>> {
   const groupsByLanguage = new Map(listSynonymSets(database).map(set => [set.lang, set.groups]));
   const thesauri = {} as Record<Language, Thesaurus>;
   for (const lang of LANGUAGES) {
-    await pause();
+    await yieldWhenDue();
     const { vocabulary } = corpus.indexes[lang];
     thesauri[lang] = buildThesaurus(groupsByLanguage.get(lang) ?? [], vocabulary);
   }
@@ -65,14 +64,12 @@ async function buildThesauri(
 export async function buildSearchIndex(
   database: ContentDatabase,
   previous?: SearchIndex,
-  pause: Pause = () => {},
 ): Promise<SearchIndex> {
   const builder = new CorpusBuilder(previous?.corpus);
   const sheets = await readPublishedSheets(
     database,
     previous?.sheets ?? [],
     (textId, translations) => builder.addDocument(textId, translations),
-    pause,
   );
 
   const readTopics = createTopicsReader(database);
@@ -95,17 +92,17 @@ export async function buildSearchIndex(
       const group = joinLookAlikeGroup(groupsByKey, text.lookAlikeKey, position, summary);
       lookAlikeGroups[position] = group;
     }
-    await pause();
+    await yieldWhenDue();
   }
 
-  const corpus = await builder.buildCorpus(pause);
+  const corpus = await builder.buildCorpus();
   return {
     sheets,
-    documentIdColumns: [textIds, topicsIds, namesIds],
+    documentIds: { textIds, topicsIds, namesIds },
     lookAlikeGroups,
     nationalPositions,
     corpus,
-    thesauri: await buildThesauri(database, corpus, pause),
+    thesauri: await buildThesauri(database, corpus),
     glossary: buildGlossary(listTerms(database), corpus.indexes.fr.vocabulary),
   };
 }

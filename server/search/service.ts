@@ -6,7 +6,6 @@ import { findSheetStatus } from '../db/sheets';
 import { readSnapshot } from '../db/sqlite';
 import { searchSheets } from './search';
 import { buildSearchIndex } from './searchIndex';
-import { yieldWhenDue } from './timeSlicing';
 
 /** Below the 10 s after which the app abandons a request. */
 const UPDATE_TIMEOUT_MS = 8_000;
@@ -26,7 +25,6 @@ export async function createSearchService(
   { updateTimeoutMs = UPDATE_TIMEOUT_MS }: { updateTimeoutMs?: number } = {},
 ): Promise<SearchService> {
   let indexedVersion = getContentVersion(database);
-  // The first build never yields: no request is waiting, and Fastify's plugin timeout cannot fire.
   let index = await buildSearchIndex(database);
   let pendingUpdate: Promise<void> | undefined;
 
@@ -35,7 +33,7 @@ export async function createSearchService(
   async function updateIndex(): Promise<void> {
     while (isStale()) {
       const version = getContentVersion(database);
-      index = await buildSearchIndex(database, index, yieldWhenDue);
+      index = await buildSearchIndex(database, index);
       indexedVersion = version;
     }
   }

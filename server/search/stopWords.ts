@@ -7,7 +7,7 @@ import type { Language } from '../../domain/languages';
 
 interface StopList {
   library?: string[];
-  /** Function words that the library's list lacks, mostly those that open a question. */
+  /** Function words that the library's list lacks, and the words that frame any question. */
   added: string;
   /** Entries of the library's list, or of the French one, that name something in this language. */
   removed?: string;
@@ -25,19 +25,25 @@ function buildStopWords(lang: Language, list: StopList): Set<string> {
 const STOP_WORDS: Record<Language, Set<string>> = {
   fr: buildStopWords('fr', {
     added: `comment quand combien pourquoi quoi dont si elles être avoir faire fait faut peut peux
-      puis peuvent pouvez dois doit doivent devez veux voudrais lorsque`,
+      puis peuvent pouvez dois doit doivent devez veux voudrais lorsque chez près trouver obtenir
+      existe signifie type types quelque chose disponible disponibles`,
   }),
-  en: buildStopWords('en', { library: english, added: 'get want need', removed: 'son' }),
+  en: buildStopWords('en', {
+    library: english,
+    added: 'get want need find obtain mean near kind type types available',
+    removed: 'son',
+  }),
   uk: buildStopWords('uk', {
     added: `і й та а але або чи що щоб як який яка яке які якого якої яких якому якщо де коли куди
       хто кого кому чому чого скільки це цей ця ці той таке в у на з із зі за до від для про по
       при під після через не ні я мені мене мій моя моє мої мою мого моєї ти ви вам вас ваш ваша
       ваші ми нам він вона воно вони його її їх свій свою є бути був була було буде можна можу
-      може можуть можете треба потрібно хочу`,
+      може можуть можете треба потрібно хочу знайти отримати означає існують доступні`,
   }),
   ar: buildStopWords('ar', {
     library: arabic,
-    added: 'هل لماذا يمكنني يمكنك يجب يتم أريد أستطيع عندي',
+    added:
+      'هل لماذا يمكنني يمكنك يجب يتم أريد أستطيع عندي أجد العثور الحصول للحصول يعني نوع أنواع المتاحة',
     removed: 'أب أم أخ زيارة عين سنة سنوات يوم ايام لقاء اعادة باسم شخصا عام عامة عدد الوقت',
   }),
   ps: buildStopWords('ps', {
@@ -56,7 +62,8 @@ const STOP_WORDS: Record<Language, Set<string>> = {
   }),
   ru: buildStopWords('ru', {
     library: russian,
-    added: 'это какие какое каком каких каков сколько почему могу нужно хочу мои мою моего моей',
+    added:
+      'это такое какие какое каком каких каков сколько почему могу нужно хочу мои мою моего моей найти получить',
     removed: 'жизнь человек',
   }),
 };

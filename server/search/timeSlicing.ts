@@ -4,10 +4,7 @@ const SLICE_MS = 5;
 
 let sliceEnd = 0;
 
-/** Awaited between the steps of a long computation. */
-export type Pause = () => Promise<void> | void;
-
-/** A `Pause` that lets the event loop answer requests every few milliseconds. */
+/** Await this in a long loop: every few milliseconds it lets the event loop answer requests. */
 export async function yieldWhenDue(): Promise<void> {
   if (performance.now() < sliceEnd) return;
   await setImmediate();

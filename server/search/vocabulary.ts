@@ -7,6 +7,8 @@ import { countTypos } from './typos';
 
 const ZERO_WIDTH_NON_JOINER = '\u200c';
 const LETTER_MASK_BITS = 31;
+/** Tokens are listed under their first letters, for completion. */
+const HEAD_LENGTH = 3;
 
 /** One folded form, shared by every spelling that folds to it. */
 export interface Token {
@@ -54,6 +56,7 @@ export class Vocabulary {
   private readonly tokensBySpelling = new Map<string, Token>();
   private readonly tokensByText = new Map<string, Token>();
   private readonly tokensByStem = new Map<string, Token[]>();
+  private readonly tokensByHead = new Map<string, Token[]>();
   private readonly bucketsByLength = new Map<number, LengthBucket>();
 
   constructor(lang: Language) {
@@ -94,16 +97,15 @@ export class Vocabulary {
 
   /** The tokens that start with `prefix` and are longer. */
   findCompletions(prefix: string): Token[] {
-    const mask = computeLetterMask(prefix);
-    const completions: Token[] = [];
-    for (const [length, { tokens, letterMasks }] of this.bucketsByLength) {
-      if (length <= prefix.length) continue;
-      for (let index = 0; index < letterMasks.length; index++) {
-        if ((letterMasks[index] & mask) !== mask) continue;
-        if (tokens[index].text.startsWith(prefix)) completions.push(tokens[index]);
-      }
-    }
-    return completions;
+    const heads =
+      prefix.length >= HEAD_LENGTH
+        ? [prefix.slice(0, HEAD_LENGTH)]
+        : [...this.tokensByHead.keys()].filter(head => head.startsWith(prefix));
+    return heads.flatMap(head =>
+      (this.tokensByHead.get(head) ?? []).filter(
+        ({ text }) => text.length > prefix.length && text.startsWith(prefix),
+      ),
+    );
   }
 
   /** The tokens that are between 1 and `budget` typos away from `typed`. */
@@ -135,6 +137,7 @@ export class Vocabulary {
       tokens: [],
       letterMasks: [],
     }));
+    getOrCreate(this.tokensByHead, text.slice(0, HEAD_LENGTH), () => []).push(token);
     bucket.tokens.push(token);
     bucket.letterMasks.push(computeLetterMask(text));
     return token;
