@@ -71,9 +71,11 @@ function findDerivations(index: InvertedIndex, text: string): Variant[] {
     .map(token => createVariant(index, token, 'derivation'));
 }
 
+/** Never gives a word that tolerates no typo itself: "asdf" is not SDF. */
 function findCorrections(index: InvertedIndex, text: string, budget: number): Variant[] {
   return index.vocabulary
     .findCorrections(text, budget)
+    .filter(({ token }) => getTypoBudget(token.text) > 0)
     .map(({ token, typoCount }) =>
       createVariant(index, token, typoCount === 1 ? 'oneTypo' : 'twoTypos'),
     );

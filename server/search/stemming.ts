@@ -14,6 +14,8 @@ interface AffixRule {
   minLength: number;
 }
 
+/** Acronyms and codes have no ending to strip: C2S is not the plural of C2. */
+const CODE_PATTERN = /\d|^[a-z]{1,3}$/i;
 const ETHIOPIC_VOWEL_BITS = 0b111;
 
 function createAffixStemmer(lang: Language, rules: AffixRule[]): Stemmer {
@@ -88,6 +90,7 @@ export function isLatinWord(word: string): boolean {
 
 /** Returns the folded stem. `spelling` must not be folded: the library's rules need é, й and і. */
 export function stemWord(spelling: string, lang: Language): string {
+  if (CODE_PATTERN.test(spelling)) return foldText(spelling, lang);
   // A Latin word in a text of another script is a French term.
   const stemmer = lang !== 'en' && isLatinWord(spelling) ? stemFrench : STEMMERS[lang];
   return foldText(stemmer(spelling.normalize('NFC').toLowerCase()), lang);

@@ -33,7 +33,7 @@ test('"hosing" in English finds housing sheets', async () => {
   expect(items.slice(0, 3).map(item => item.themeId)).toEqual(['housing', 'housing', 'housing']);
 });
 
-test.each(['xqzwk', 'asdf qwer zxcv', 'azertyuiop', 'ъыщфжэ', 'ظظضضصث', '!!??'])(
+test.each(['xqzwk', 'asdf', 'asdf qwer zxcv', 'azertyuiop', 'ъыщфжэ', 'ظظضضصث', '!!??'])(
   'the nonsense "%s" finds nothing in any language',
   async q => {
     for (const lang of Object.keys(EVERYDAY_QUERIES.doctor)) {

@@ -96,6 +96,7 @@ describe('matching', () => {
     ['a synonym', 'fr', 'docteur', 'doctor'],
     ['a misspelled synonym', 'fr', 'docteru', 'doctor'],
     ['a French synonym in another language', 'ar', 'HLM', 'housing'],
+    ['a derived word in a sentence', 'fr', 'où est le service préfectoral', 'permit'],
     ['a whole question', 'fr', 'Comment est-ce que je peux voir un médecin ?', 'doctor'],
   ])('finds by %s', async (_description, lang, q, expectedId) => {
     expect(await findFirstItem(q, lang)).toMatchObject({ id: expectedId });

@@ -15,3 +15,7 @@ test.each([
   const stems = words.split(' ').map(word => stemWord(word, lang));
   expect([...new Set(stems)]).toHaveLength(1);
 });
+
+test('a code keeps its final s', () => {
+  expect(stemWord('C2S', 'fr')).toBe('c2s');
+});
