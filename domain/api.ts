@@ -55,6 +55,9 @@ export const sheetSummarySchema = v.object({
   areaName: v.nullable(v.string()),
 });
 
+/** The filters that a sheet fails; empty when it fits. */
+const failedFiltersSchema = v.array(v.picklist(FILTER_NAMES));
+
 export const sheetListItemSchema = v.object({
   ...v.pick(sheetSummarySchema, ['id', 'type', 'scope', 'themeId', 'updatedAt', 'areaName'])
     .entries,
@@ -65,6 +68,8 @@ export const sheetListItemSchema = v.object({
   organiser: v.nullable(v.string()),
   distanceKm: v.nullable(v.number()),
   isDistanceEstimated: v.boolean(),
+  /** Set when the list ignores the filters. */
+  failedFilters: v.optional(failedFiltersSchema),
 });
 
 export const sheetListSchema = v.object({
@@ -89,8 +94,7 @@ export const searchItemSchema = v.object({
     frenchTitle: textRangesSchema,
     excerpt: textRangesSchema,
   }),
-  /** The filters that this sheet fails; empty when it fits. */
-  failedFilters: v.array(v.picklist(FILTER_NAMES)),
+  failedFilters: failedFiltersSchema,
 });
 
 export const searchResultSchema = v.object({

@@ -1,7 +1,7 @@
 import type { SheetList, SheetListItem, SheetListQuery, SheetSummary } from './api';
 import { type City, SCOPES, type Sheet } from './content';
 import { roundDistanceKm } from './distance';
-import { matchesFilters } from './filter';
+import { listFailedFilters, matchesFilters } from './filter';
 import type { Language } from './languages';
 import { LIMITS } from './limits';
 import { collectField, localize } from './localize';
@@ -70,7 +70,11 @@ export function selectSheets(
     counts[scope] = group.length;
     if (query.scope && query.scope !== scope) continue;
     const page = group.slice(offset, offset + limit);
-    items.push(...page.map(sheet => buildListItem(sheet, query.lang, origin)));
+    for (const sheet of page) {
+      const item = buildListItem(sheet, query.lang, origin);
+      if (query.ignoreFilters) item.failedFilters = listFailedFilters(sheet, query);
+      items.push(item);
+    }
   }
   return { items, counts };
 }
