@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../../../domain/palette';
-import { useIsLargeText } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +16,9 @@ import { useEndMeeting, useMeeting, useMeetingExpiryListener } from '../../store
 import { AudienceDialog } from '../shared/AudienceDialog';
 import { resetToHome } from './routes';
 
+/** In points at the default text size. A narrower bar shows only the hand-out's count. */
+const MIN_WIDTH_FOR_HANDOUT_LABEL = 360;
+
 interface MeetingBarProps {
   onOpenHandout: () => void;
   onExpiry: () => void;
@@ -27,7 +29,7 @@ export function MeetingBar({ onOpenHandout, onExpiry }: MeetingBarProps): ReactN
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
   const meeting = useMeeting();
   const updateAudience = useUpdateAudience();
   const endMeeting = useEndMeeting();
@@ -37,6 +39,7 @@ export function MeetingBar({ onOpenHandout, onExpiry }: MeetingBarProps): ReactN
 
   const summary = [t(`language.${meeting.language}`), meeting.cityName].filter(Boolean).join(' · ');
   const handoutLabel = `${t('handout.title')} · ${meeting.handout.length}`;
+  const hasRoomForLabel = width / fontScale >= MIN_WIDTH_FOR_HANDOUT_LABEL;
 
   function endAndGoHome(): void {
     endMeeting();
@@ -60,7 +63,7 @@ export function MeetingBar({ onOpenHandout, onExpiry }: MeetingBarProps): ReactN
         <View style={[layout.row, styles.handout]}>
           <Icon icon={ClipboardList} size={18} color={COLORS.ink} />
           <AppText variant="caption" isBold style={styles.handoutLabel}>
-            {isLargeText ? meeting.handout.length : handoutLabel}
+            {hasRoomForLabel ? handoutLabel : meeting.handout.length}
           </AppText>
         </View>
       </Touchable>
