@@ -1,6 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { PreviewServer, ViteDevServer } from 'vite';
 import { type BrowserAppOptions, buildViteConfig } from './viteConfig';
 
 const HOST = '127.0.0.1';
@@ -10,6 +12,11 @@ export interface BrowserApp {
   close: () => Promise<void>;
 }
 
+function describeServer(server: ViteDevServer | PreviewServer): BrowserApp {
+  const { port } = server.httpServer?.address() as AddressInfo;
+  return { appUrl: `http://${HOST}:${port}`, close: () => server.close() };
+}
+
 /** Serves the app to a browser: with hot reloading in development, else as an optimized build. */
 export async function serveBrowserApp(
   options: BrowserAppOptions & { port: number },
@@ -17,12 +24,11 @@ export async function serveBrowserApp(
   const vite = await import('vite');
   const config = buildViteConfig(options);
   const address = { host: HOST, port: options.port, strictPort: true };
-  const appUrl = `http://${HOST}:${options.port}`;
 
   if (options.isDevelopment) {
     const server = await vite.createServer({ ...config, server: address });
     await server.listen();
-    return { appUrl, close: () => server.close() };
+    return describeServer(server);
   }
 
   const outDir = mkdtempSync(join(tmpdir(), 'jalon-app-'));
@@ -33,5 +39,5 @@ export async function serveBrowserApp(
   });
   await vite.build(buildConfig);
   const server = await vite.preview(buildConfig);
-  return { appUrl, close: () => server.close() };
+  return describeServer(server);
 }

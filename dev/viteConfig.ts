@@ -64,6 +64,10 @@ export function buildViteConfig({
         transform: { define: globals },
       },
     },
-    build: { rolldownOptions: { moduleTypes }, chunkSizeWarningLimit: Infinity },
+    // Libraries' "use client" directives have no meaning without server components.
+    build: {
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+      chunkSizeWarningLimit: Infinity,
+    },
   };
 }
