@@ -79,9 +79,26 @@ export function findTranslations(
   return json === undefined ? undefined : JSON.parse(json);
 }
 
+/** A literal gives all summaries one V8 shape. With a spread, every later read of them is slower. */
 function buildSummary(row: SummaryRow, titles: Names): SheetSummary {
-  const { contact, source, templateId, ...fields }: SheetAttributes = JSON.parse(row.attributes);
-  return { ...fields, titles, areaName: row.areaName };
+  const sheet: SheetAttributes = JSON.parse(row.attributes);
+  return {
+    id: sheet.id,
+    type: sheet.type,
+    needIds: sheet.needIds,
+    themeId: sheet.themeId,
+    organiser: sheet.organiser,
+    scope: sheet.scope,
+    departments: sheet.departments,
+    cityCodes: sheet.cityCodes,
+    ageBrackets: sheet.ageBrackets,
+    frenchLevels: sheet.frenchLevels,
+    lat: sheet.lat,
+    lng: sheet.lng,
+    updatedAt: sheet.updatedAt,
+    titles,
+    areaName: row.areaName,
+  };
 }
 
 /** The summaries of the sheets of `ids` that exist, whatever their status. Reads no body. */
