@@ -103,7 +103,7 @@ test('12. Analytics consent off, browse several sheets → monitoring receives z
   await app.completeOnboarding({ language: 'en' });
 
   await app.openNeed('get-health-cover');
-  for (const sheetId of ['health-cover', 'carte-vitale', 'complementary-health-cover']) {
+  for (const sheetId of ['health-cover', 'health-cover-card', 'health-cover-top-up']) {
     await app.openSheet(sheetId);
     await app.tapButton('action.back');
   }

@@ -28,7 +28,7 @@ for (const [language, side, sign] of [
     test.beforeEach(async ({ app }) => {
       await app.completeOnboarding({ language });
       await app.openNeed('find-social-housing');
-      for (const sheetId of ['social-housing', 'housing-appeal']) {
+      for (const sheetId of ['social-housing', 'social-housing-appeal']) {
         await app.openSheet(sheetId);
         await app.starOpenSheet();
         await app.tapButton('action.back');
@@ -40,7 +40,7 @@ for (const [language, side, sign] of [
     test(`a swipe to the ${side} removes that favourite and opens no sheet`, async ({ app }) => {
       await swipeHorizontally(app.getCard('social-housing'), sign * 220);
 
-      await expect.poll(() => app.listSheetIds()).toEqual(['housing-appeal']);
+      await expect.poll(() => app.listSheetIds()).toEqual(['social-housing-appeal']);
       await expect(app.getControl('heading', 'tabs.favourites')).toBeVisible();
     });
 
@@ -49,7 +49,7 @@ for (const [language, side, sign] of [
 
       // The other row's removal is processed after whatever the swipe caused.
       const name = app.translate('action.remove');
-      await app.getCard('housing-appeal').getByRole('button', { name, exact: true }).click();
+      await app.getCard('social-housing-appeal').getByRole('button', { name, exact: true }).click();
       await expect.poll(() => app.listSheetIds()).toEqual(['social-housing']);
     });
   });

@@ -6,7 +6,7 @@ import { matchSubstring } from './support/text';
 
 const SUPPORTER = { language: 'fr', city: 'Lyon', age: 'over25', level: 'advanced' };
 const PERSON = { language: 'ar', age: '18to25', level: 'beginner' };
-const SHEET_IDS = ['social-housing', 'housing-appeal'];
+const SHEET_IDS = ['social-housing', 'social-housing-appeal'];
 
 /** Counts the touches that the page receives while `performSteps` runs. */
 async function countTaps(page, performSteps) {
@@ -50,7 +50,7 @@ test('the QR code opens the same sheets in both languages on a phone with script
   await prepareHandout(app, SHEET_IDS);
 
   const link = await decodeQrCode(app.getControl('img', 'sheet.qrCode'));
-  expect(link).toBe(`${getServerUrl()}/s/social-housing,housing-appeal?lang=ar`);
+  expect(link).toBe(`${getServerUrl()}/s/social-housing,social-housing-appeal?lang=ar`);
   await recipientPage.goto(link);
 
   const articles = recipientPage.getByRole('article');
@@ -111,7 +111,7 @@ test('"Undo" after "Next person" brings the hand-out back', async ({ app }) => {
 test('a meeting and its hand-out survive a reload', async ({ app, page }) => {
   await app.startMeeting(PERSON);
   await prepareHandout(app, SHEET_IDS);
-  await app.waitUntilStored('"sheetId":"housing-appeal"');
+  await app.waitUntilStored('"sheetId":"social-housing-appeal"');
 
   await page.reload();
 

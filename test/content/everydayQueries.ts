@@ -75,7 +75,7 @@ export const EVERYDAY_QUERIES: Record<string, Record<Language, string[]>> = {
     ti: ['ቤት ጽሕፈት ሥራሕ'],
     ru: ['биржа труда'],
   },
-  'application-certificate': {
+  'residence-card-certificate': {
     fr: ['recepisse'],
     en: ['récépissé'],
     uk: ['récépissé'],
