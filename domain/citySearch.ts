@@ -1,3 +1,4 @@
+import { findCityNamesByExonym } from './cityExonyms';
 import type { City } from './content';
 
 const MAX_CITY_RESULTS = 20;
@@ -92,7 +93,10 @@ export function parseCityQuery(query: string): CityPattern[] {
   const words = splitWords(query);
   const digits = words.filter(isNumber).join('');
   const nameWords = words.filter(word => !isNumber(word));
-  const patterns: CityPattern[] = [];
+  const patterns: CityPattern[] = findCityNamesByExonym(query).map(frenchName => ({
+    name: foldCityName(frenchName),
+    postalPrefix: '',
+  }));
   if (digits.length >= MIN_PREFIX_LENGTH) {
     patterns.push({ name: joinWords(nameWords), postalPrefix: digits });
   }
