@@ -16,6 +16,8 @@ import type { Settings } from './settings';
 import { sharedPageRoutes } from './sharedPage/route';
 
 const MAX_BODY_BYTES = 8192;
+/** Smaller answers are compressed in one call, which takes less memory and CPU than a stream. */
+const MAX_SYNC_COMPRESSION_BYTES = 32_768;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface AppOptions {
@@ -48,7 +50,11 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
     done();
   });
   app.register(cors, { origin: '*' });
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
 
   const catalogue = new Catalogue(database);
   app.get('/health', () => ({ status: 'ok' }));
