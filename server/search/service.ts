@@ -7,8 +7,8 @@ import { readSnapshot } from '../db/sqlite';
 import { searchSheets } from './search';
 import { buildSearchIndex } from './searchIndex';
 
-/** Below the 10 s after which the app abandons a request. */
-const UPDATE_TIMEOUT_MS = 8_000;
+/** Well below the 10 s after which the app abandons a request. */
+const UPDATE_TIMEOUT_MS = 5_000;
 
 export interface SearchService {
   /**
