@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -22,10 +22,16 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   const styles = useStyles();
   const colors = useColors();
   const offset = useSharedValue(0);
+  // The backdrop is mounted at the first swipe, because its icons slow the scrolling of a long list.
+  const [hasBackdrop, setHasBackdrop] = useState(false);
 
   const panGesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setHasBackdrop, true);
+    },
     onUpdate: ({ translationX }) => {
       'worklet';
       offset.set(translationX);
@@ -41,10 +47,12 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
 
   return (
     <View>
-      <View style={[StyleSheet.absoluteFill, layout.row, styles.backdrop]}>
-        <Icon icon={Trash} color={colors.danger} />
-        <Icon icon={Trash} color={colors.danger} />
-      </View>
+      {hasBackdrop && (
+        <View style={[StyleSheet.absoluteFill, layout.row, styles.backdrop]}>
+          <Icon icon={Trash} color={colors.danger} />
+          <Icon icon={Trash} color={colors.danger} />
+        </View>
+      )}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={animatedStyle}>{children}</Animated.View>
       </GestureDetector>

@@ -80,9 +80,9 @@ export function FavouritesScreen(): ReactNode {
         testID="favourites-list"
         data={favourites.data}
         keyExtractor={favourite => favourite.sheetId}
-        initialNumToRender={6}
-        maxToRenderPerBatch={3}
-        windowSize={7}
+        initialNumToRender={5}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         ListHeaderComponent={header}
         refreshControl={renderRefreshControl(favourites)}
         renderItem={({ item }) => (
