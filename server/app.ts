@@ -1,7 +1,7 @@
+import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { LIMITS } from '../domain/limits';
 import { Catalogue } from './catalogue';
 import type { ContentDatabase } from './db/database';
 import { handleError, handleUnknownRoute } from './errorHandling';
@@ -20,7 +20,7 @@ const MAX_BODY_BYTES = 8192;
 const MAX_SYNC_COMPRESSION_BYTES = 32_768;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface AppOptions {
+interface AppOptions {
   /** Stays open when the app closes. */
   database: ContentDatabase;
   settings: Settings;
@@ -34,8 +34,8 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
     trustProxy: settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    // The longest path parameter is the comma-separated id list of a full hand-out.
-    routerOptions: { maxParamLength: LIMITS.handoutSize * (LIMITS.idLength + 1) },
+    // An id of any length gets its route's 404 instead of the router's 414.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: handleError,
     // A request that arrives on an open connection during shutdown is still answered.
     return503OnClosing: false,
@@ -62,7 +62,7 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
   app.register(cityRoutes, { database });
   app.register(sheetRoutes, { database, catalogue });
   app.register(guideRoutes, { database, catalogue });
-  app.register(searchRoutes, { database });
+  app.register(searchRoutes, { database, catalogue });
   app.register(sharedPageRoutes, { database, settings });
   app.register(eventRoutes, { databasePath: settings.eventsDatabasePath });
   return app;

@@ -1,16 +1,11 @@
 import { cacheByContentVersion, type ContentDatabase } from './db/database';
-import {
-  listDepartmentRevisions,
-  listTopicRevisions,
-  type SheetRevision,
-  type Topic,
-} from './db/publishedSheets';
-import { listSummaries, type SummaryRecord } from './db/sheets';
+import { listDepartmentRevisions, listTopicRevisions, type Topic } from './db/publishedSheets';
+import { listSummaries, type SheetRevision, type SummaryRecord } from './db/sheets';
 import { SheetIndex } from './sheetIndex';
 
 /**
- * Keeps the summaries of requested sheets parsed in memory. SQL selects the sheets, and after an
- * import only those with a new revision are read again. Call it inside `readSnapshot`.
+ * The one in-memory copy of the sheets' summaries, shared by lists, the offline guide and search.
+ * SQL selects the sheets, and after an import only those with a new revision are read again.
  */
 export class Catalogue {
   private readonly database: ContentDatabase;
@@ -22,6 +17,7 @@ export class Catalogue {
     this.getIndexes = cacheByContentVersion(database, () => new Map());
   }
 
+  /** Call it inside `readSnapshot`. */
   getIndex(topic: Topic): SheetIndex {
     const key = `${topic.needId ?? ''} ${topic.themeId ?? ''}`;
     const indexes = this.getIndexes();
@@ -39,12 +35,14 @@ export class Catalogue {
     return this.loadRecords(listDepartmentRevisions(this.database, departmentCode));
   }
 
-  private loadRecords(revisions: SheetRevision[]): SummaryRecord[] {
+  /** Outside `readSnapshot`, a record can be newer than its entry in `revisions`. */
+  loadRecords(revisions: SheetRevision[]): SummaryRecord[] {
     const staleIds = revisions
       .filter(({ id, revision }) => this.records.get(id)?.revision !== revision)
       .map(({ id }) => id);
-    for (const record of listSummaries(this.database, staleIds))
+    for (const record of listSummaries(this.database, staleIds)) {
       this.records.set(record.id, record);
+    }
     return revisions.flatMap(({ id }) => this.records.get(id) ?? []);
   }
 }

@@ -20,7 +20,7 @@ export interface Commune extends Omit<
   formerCodes: string[];
 }
 
-export interface Department {
+interface Department {
   code: string;
   name: string;
 }

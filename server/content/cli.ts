@@ -71,7 +71,9 @@ function addContentCommands(program: Command, context: CommandContext): void {
     .description('show a draft or archived sheet in the app')
     .argument('<id>', "the sheet's id")
     .option('--places', 'publish the places that share its text instead')
-    .action((id: string, options: StatusOptions) => changeStatus(id, 'published', options, context));
+    .action((id: string, options: StatusOptions) =>
+      changeStatus(id, 'published', options, context),
+    );
 }
 
 function addTableCommands(program: Command, context: CommandContext): void {
@@ -85,12 +87,20 @@ function addTableCommands(program: Command, context: CommandContext): void {
       new Option('--scope <scope>', scopeDescription).choices(PLACE_SCOPES).default('department'),
     )
     .addOption(createColumnOption(Object.keys(PLACE_COLUMNS)))
-    .option('--exclude <header=value>', 'leave out rows with this value (repeatable)', collectExclusion)
+    .option(
+      '--exclude <header=value>',
+      'leave out rows with this value (repeatable)',
+      collectExclusion,
+    )
     .option('--archive-missing', "archive the sheet's places that the file no longer lists")
     .option('--source-name <name>', "the file's publisher, in place of the sheet's source")
     .option('--source-date <date>', "the file's date, such as 2026-03-31")
     .action((file: string, { like, column, exclude, ...options }) =>
-      importPlaces(file, { ...options, templateId: like, columns: column, exclusions: exclude }, context),
+      importPlaces(
+        file,
+        { ...options, templateId: like, columns: column, exclusions: exclude },
+        context,
+      ),
     );
   program
     .command('centres')

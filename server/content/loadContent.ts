@@ -1,9 +1,10 @@
 import type { Bundle } from '../../domain/content';
 import type { ContentDatabase } from '../db/database';
+import { listStoredPlaces } from '../db/sheets';
 import { buildPlaces } from './places/buildPlaces';
-import { createCityIndex } from './places/cityIndex';
+import { createCityLookup } from './places/cityLookup';
 import { findMissingPlaces } from './places/missingPlaces';
-import { listIdConflicts, listPlacesToUpdate, listStoredPlaces } from './places/storedPlaces';
+import { listIdConflicts, listPlacesToUpdate } from './places/storedPlaces';
 import type { Diagnostics } from './problems';
 import { readBundleFile } from './readers/bundleFile';
 import { isDirectory, readContentDirectory } from './readers/contentDirectory';
@@ -28,7 +29,7 @@ function addPlaces(
   database: ContentDatabase,
   diagnostics: Diagnostics,
 ): void {
-  const cities = createCityIndex(database);
+  const cities = createCityLookup(database);
   for (const { value: template, placesFile: file } of [...content.sheets.values()]) {
     const result = file && diagnostics.catchFileError(() => buildPlaces(file, template, cities));
     if (!result) continue;

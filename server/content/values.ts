@@ -25,11 +25,6 @@ export function stripNumberFormat(text: string): string {
   return integerPart?.replace(/\D/g, '') ?? text;
 }
 
-/** Whether a spreadsheet has rounded a long number, as in "1,23457E+13". */
-export function isScientificNotation(text: string): boolean {
-  return /^\d([.,]\d+)?E\+\d+$/i.test(text);
-}
-
 /** Restores the letter case and the leading zero of an INSEE code or a postal code. */
 export function normalizeCityCode(text: string): string {
   const code = stripNumberFormat(text.trim()).toUpperCase();
@@ -41,12 +36,21 @@ export function normalizeDepartmentCode(text: string): string {
   return /^\d$/.test(code) ? `0${code}` : code;
 }
 
+/** Rewrites "2026-03-04 10:00 UTC", "…+01" and "…+0100" in the form of `isoDateSchema`. */
+function normalizeIsoDate(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(' ', 'T')
+    .replace(/ ?(UTC|GMT)$/, 'Z')
+    .replace(/(T[\d:.]+ ?[+-]\d\d)$/, '$1:00')
+    .replace(/(T[\d:.]+) ?([+-]\d\d):?(\d\d)$/, '$1$2:$3');
+}
+
 /** Every ISO date that `text` can mean: two for "01/02/2026", none when it is no date. */
 export function listIsoDates(text: string): string[] {
-  if (/^\d{4}-\d\d-\d\d/.test(text)) {
-    const dateTime = text.replace(' ', 'T').toUpperCase();
-    return [dateTime.replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')];
-  }
+  if (/^\d{4}-\d\d-\d\d/.test(text)) return [normalizeIsoDate(text)];
+  const [, day, time] = /^(.+) (\d\d:\d\d(?::\d\d)?)$/.exec(text) ?? [];
+  if (time) return listIsoDates(day).map(isoDate => `${isoDate}T${time}`);
   // date-fns would read a two-digit year as a year of the first century.
   if (!/\d{4}/.test(text)) return [];
   const spacedText = text.replace(/(?<=\d)\.|[\s,/-]+/g, ' ').replace(/^1er /, '1 ');

@@ -19,8 +19,13 @@ const SELECT_CITIES = `
   FROM cities JOIN departments ON departments.code = department_code`;
 const SELECT_ALL = `${SELECT_CITIES} ORDER BY insee_code`;
 const SELECT_BY_DEPARTMENT = `${SELECT_CITIES} WHERE department_code = ? ORDER BY insee_code`;
-const SELECT_BY_CODE = `${SELECT_CITIES} WHERE insee_code =
-  coalesce((SELECT insee_code FROM former_city_codes WHERE former_code = :code), :code)`;
+// A postal code is not followed into another department: 75001 was once Alfortville's INSEE code.
+const SELECT_SUCCESSOR_CODE = `
+  SELECT insee_code FROM former_city_codes
+  WHERE former_code = :code AND (substr(insee_code, 1, 2) = substr(:code, 1, 2)
+    OR NOT EXISTS (SELECT 1 FROM postal_codes WHERE postal_code = :code))`;
+const SELECT_BY_CODE = `${SELECT_CITIES}
+  WHERE insee_code = coalesce((${SELECT_SUCCESSOR_CODE}), :code)`;
 const SELECT_BY_POSTAL_CODE = `${SELECT_CITIES}
   WHERE insee_code IN (SELECT insee_code FROM postal_codes WHERE postal_code = ?)
   ORDER BY population DESC, insee_code`;

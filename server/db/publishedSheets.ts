@@ -1,9 +1,8 @@
 import type { SheetListQuery } from '../../domain/api';
 import type { ContentDatabase } from './database';
-import type { SheetVersion } from './sheets';
+import type { SheetRevision } from './sheets';
 import { prepare } from './sqlite';
 
-export type SheetRevision = Pick<SheetVersion, 'id' | 'revision'>;
 export type Topic = Pick<SheetListQuery, 'needId' | 'themeId'>;
 
 const SELECT_PUBLISHED = `SELECT id, revision FROM sheets WHERE status = 'published'`;

@@ -12,7 +12,7 @@ import { serializeCanonically } from './serialization';
 import { prepare } from './sqlite';
 
 /** The kinds of content that are stored whole, each in the table of the same name. */
-export type RecordKind = Exclude<keyof Bundle, 'sheets'>;
+export type RecordTable = Exclude<keyof Bundle, 'sheets'>;
 export type SaveOutcome = 'added' | 'changed' | 'unchanged';
 
 function selectRecords<Item>(
@@ -52,16 +52,16 @@ export function listSynonymSets(database: ContentDatabase): SynonymSet[] {
 
 export function saveRecord(
   database: ContentDatabase,
-  kind: RecordKind,
+  table: RecordTable,
   id: string,
   record: object,
 ): SaveOutcome {
   const json = serializeCanonically(record);
-  const storedJson = prepare(database, `SELECT record FROM ${kind} WHERE id = ?`).pluck().get(id);
+  const storedJson = prepare(database, `SELECT record FROM ${table} WHERE id = ?`).pluck().get(id);
   if (json === storedJson) return 'unchanged';
   prepare(
     database,
-    `INSERT INTO ${kind} VALUES (?, ?) ON CONFLICT DO UPDATE SET record = excluded.record`,
+    `INSERT INTO ${table} VALUES (?, ?) ON CONFLICT DO UPDATE SET record = excluded.record`,
   ).run(id, json);
   return storedJson === undefined ? 'added' : 'changed';
 }

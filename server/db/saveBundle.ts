@@ -1,10 +1,10 @@
 import type { Bundle } from '../../domain/content';
 import type { ContentDatabase } from './database';
-import { type RecordKind, type SaveOutcome, saveRecord } from './records';
+import { type RecordTable, type SaveOutcome, saveRecord } from './records';
 import { saveSheets } from './saveSheets';
 import { writeAtomically } from './sqlite';
 
-export type SaveCounts = Record<SaveOutcome, number>;
+type SaveCounts = Record<SaveOutcome, number>;
 
 export interface SaveReport {
   /** Counts the records of the bundle only, not the sheets that follow a changed template. */
@@ -26,11 +26,11 @@ function countOutcomes(outcomes: SaveOutcome[]): SaveCounts {
  */
 export function saveBundle(database: ContentDatabase, bundle: Bundle): SaveReport {
   const saveRecords = <Item extends object>(
-    kind: RecordKind,
+    table: RecordTable,
     records: Item[],
     getId: (record: Item) => string,
   ): SaveCounts =>
-    countOutcomes(records.map(record => saveRecord(database, kind, getId(record), record)));
+    countOutcomes(records.map(record => saveRecord(database, table, getId(record), record)));
 
   return writeAtomically(database, () => {
     const counts = {

@@ -15,7 +15,7 @@ interface StoredState {
   attributesHash: string;
 }
 
-export interface SavedSheet {
+interface SavedSheet {
   id: string;
   outcome: SaveOutcome;
   isKeptArchived: boolean;

@@ -13,6 +13,6 @@ export function serializeCanonically(value: object): string {
   return JSON.stringify(value, sortKeys);
 }
 
-export function computeHash(text: string): string {
-  return createHash('sha256').update(text).digest('base64url').slice(0, HASH_LENGTH);
+export function computeHash(content: string | Buffer): string {
+  return createHash('sha256').update(content).digest('base64url').slice(0, HASH_LENGTH);
 }

@@ -1,5 +1,6 @@
 import type { SheetSummary } from '../../domain/api';
 import type { Names, Sheet, SheetStatus } from '../../domain/content';
+import type { Language } from '../../domain/languages';
 import { getOrCreate } from '../collections';
 import type { ContentDatabase } from './database';
 import { prepare } from './sqlite';
@@ -7,19 +8,19 @@ import { prepare } from './sqlite';
 type Translations = Sheet['translations'];
 type SheetAttributes = Omit<Sheet, 'status' | 'translations'>;
 
-export interface SheetVersion {
+export interface SheetRevision {
   id: string;
   /** Changes with any field of the sheet but its status, a template's text included. */
   revision: string;
-  /** The hash of the translations: equal for all sheets with the same text. */
-  textId: string;
 }
 
-export interface SummaryRecord extends SheetVersion {
+export interface SummaryRecord extends SheetRevision {
+  /** The hash of the translations: equal for all sheets with the same text. */
+  textId: string;
   summary: SheetSummary;
 }
 
-interface SummaryRow extends SheetVersion {
+interface SummaryRow extends Omit<SummaryRecord, 'summary'> {
   areaName: string | null;
   attributes: string;
 }
@@ -45,6 +46,11 @@ export function findSheetStatus(database: ContentDatabase, id: string): SheetSta
   return prepare<SheetStatus>(database, 'SELECT status FROM sheets WHERE id = ?').pluck().get(id);
 }
 
+export function findSheetAddress(database: ContentDatabase, id: string): string | undefined {
+  const sql = `SELECT attributes ->> '$.contact.address' FROM sheets WHERE id = ?`;
+  return prepare<string | null>(database, sql).pluck().get(id) ?? undefined;
+}
+
 /** Yields the sheets of every status, by id. The connection cannot write until iteration ends. */
 export function* iterateSheets(database: ContentDatabase): Generator<Sheet> {
   const select = database.prepare<[], Buffer>(`${SELECT_JSON} ORDER BY sheets.id`);
@@ -62,12 +68,18 @@ export function listTemplateInstances(
   ).all(templateId);
 }
 
-/** Reads no text, so that an index can find what changed at little cost. */
-export function listPublishedVersions(database: ContentDatabase): SheetVersion[] {
-  return prepare<SheetVersion>(
+/** The places of every status that share the text of `template`. Reads that text only once. */
+export function listStoredPlaces(database: ContentDatabase, template: Sheet): Sheet[] {
+  const rows = prepare<{ status: SheetStatus; attributes: string }>(
     database,
-    `SELECT id, revision, text_id AS textId FROM sheets WHERE status = 'published'`,
-  ).all();
+    'SELECT status, attributes FROM sheets WHERE template_id = ? ORDER BY id',
+  ).all(template.id);
+  const { translations } = template;
+  return rows.map(({ status, attributes }) => ({
+    ...JSON.parse(attributes),
+    status,
+    translations,
+  }));
 }
 
 export function findTranslations(
@@ -77,6 +89,12 @@ export function findTranslations(
   const select = prepare<string>(database, 'SELECT translations FROM texts WHERE id = ?');
   const json = select.pluck().get(textId);
   return json === undefined ? undefined : JSON.parse(json);
+}
+
+/** Empty when there is none. Extracting it in SQL is faster than parsing all the translations. */
+export function readBody(database: ContentDatabase, textId: string, lang: Language): string {
+  const sql = 'SELECT translations ->> ? FROM texts WHERE id = ?';
+  return prepare<string | null>(database, sql).pluck().get(`$.${lang}.body`, textId) ?? '';
 }
 
 /** A literal gives all summaries one V8 shape. With a spread, every later read of them is slower. */

@@ -7,7 +7,7 @@ import { OperatorError } from '../errors';
 /** Long enough for a write to wait behind a large import. Readers never wait in WAL mode. */
 const BUSY_TIMEOUT_MS = 60_000;
 
-export type Migration = (database: Database) => void;
+type Migration = (database: Database) => void;
 
 export interface DatabaseFormat {
   name: string;

@@ -25,6 +25,9 @@ const CONFIDENCE: Record<'knownWord' | 'unknownWord', Record<VariantKind, number
     twoTypos: 0.6,
   },
 };
+/** In these languages people type a noun's dictionary form, and sentences mostly decline it. */
+const DECLENSION_LANGUAGES: Language[] = ['uk', 'ru'];
+const DECLENSION_CONFIDENCE = 0.95;
 const SYNONYM_CONFIDENCE = 0.8;
 const MIN_LIKELY_CONFIDENCE = 0.5;
 /** Among a few words a stop word was typed on purpose; in a sentence it is grammar. */
@@ -47,8 +50,11 @@ export interface Clause {
   isKeyword: boolean;
 }
 
-function getConfidence(word: QueryWord, variant: Variant): number {
-  return CONFIDENCE[word.isKnown ? 'knownWord' : 'unknownWord'][variant.kind];
+function getConfidence(word: QueryWord, { kind, index }: Variant): number {
+  if (kind === 'inflection' && DECLENSION_LANGUAGES.includes(index.vocabulary.lang)) {
+    return DECLENSION_CONFIDENCE;
+  }
+  return CONFIDENCE[word.isKnown ? 'knownWord' : 'unknownWord'][kind];
 }
 
 function computeLowestRarity(variants: Variant[]): number {

@@ -12,7 +12,7 @@ interface KeyedWord {
   isStopWord: boolean;
 }
 
-export interface PhraseMatch<Entry> {
+interface PhraseMatch<Entry> {
   phrase: Entry;
   wordIndexes: number[];
 }

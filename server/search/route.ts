@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import type { SearchResult } from '../../domain/api';
 import { LIMITS } from '../../domain/limits';
+import type { Catalogue } from '../catalogue';
 import type { ContentDatabase } from '../db/database';
 import {
   filterParameterEntries,
@@ -26,9 +27,9 @@ const searchQuerySchema = v.object({
 
 export async function searchRoutes(
   app: FastifyInstance,
-  { database }: { database: ContentDatabase },
+  { database, catalogue }: { database: ContentDatabase; catalogue: Catalogue },
 ): Promise<void> {
-  const service = await createSearchService(database);
+  const service = await createSearchService(database, catalogue);
   app.addHook('onClose', () => service.waitUntilIdle());
 
   app.get('/search', (request): Promise<SearchResult> => {

@@ -5,16 +5,16 @@ import { LIMITS } from '../../domain/limits';
 import { localize } from '../../domain/localize';
 import { buildListItem, type CityCentre } from '../../domain/sheetList';
 import type { ContentDatabase } from '../db/database';
+import { readBody } from '../db/sheets';
 import { buildClauses } from './clauses';
 import { findBestLine, highlightPassage, type Passage, shortenPassage } from './excerpts';
 import { findNamedTerms } from './glossary';
 import { collectMatchedSpellings, findHighlights } from './highlights';
-import { selectPage } from './page';
+import type { IndexedSheet } from './indexedSheets';
 import { isNonsense, parseQuery } from './queryWords';
+import { rankSheets } from './ranking';
 import { scoreSheets } from './scoring';
-import type { IndexedSheet } from './publishedSheets';
 import type { SearchIndex } from './searchIndex';
-import { readBody } from './sheetQueries';
 
 /** Looks for a match in the summary and the body, in `lang` and then in French. */
 function findMatchingPassage(
@@ -26,7 +26,8 @@ function findMatchingPassage(
   for (const language of new Set<Language>([lang, 'fr'])) {
     const summary = highlightPassage(localize(text.summaries, language), spellings);
     if (summary.matches.length > 0) return summary;
-    const line = findBestLine(readBody(database, record.textId, language), spellings);
+    const body = readBody(database, record.textId, language);
+    const line = findBestLine({ text: body, lang: language }, spellings);
     if (line.matches.length > 0) return line;
   }
   return undefined;
@@ -70,7 +71,7 @@ export function searchSheets(
 
   const clauses = buildClauses(index, words, lang);
   const { scores, keywordMasks } = scoreSheets(index, clauses);
-  const sheets = selectPage({ index, scores, keywordMasks, filters: query, origin, limit });
+  const sheets = rankSheets({ index, scores, keywordMasks, filters: query, origin, limit });
   const documentIds = sheets.map(sheet => sheet.text.documentId);
   const spellingsById = collectMatchedSpellings(clauses, documentIds);
 

@@ -1,12 +1,13 @@
 import type { SheetSummary } from '../../domain/api';
 import { type Language, LANGUAGES } from '../../domain/languages';
+import type { Catalogue } from '../catalogue';
 import { getOrCreate } from '../collections';
 import type { ContentDatabase } from '../db/database';
 import { listNeeds, listSynonymSets, listTerms, listThemes } from '../db/records';
 import { type Corpus, CorpusBuilder, type Document } from './corpus';
 import { buildGlossary, type Glossary } from './glossary';
+import { type IndexedSheet, readIndexedSheets } from './indexedSheets';
 import { joinLookAlikeGroup, type LookAlikeGroup } from './lookAlikes';
-import { type IndexedSheet, readPublishedSheets } from './publishedSheets';
 import { buildThesaurus, type Thesaurus } from './synonyms';
 import { yieldWhenDue } from './timeSlicing';
 
@@ -63,11 +64,13 @@ async function buildThesauri(
  */
 export async function buildSearchIndex(
   database: ContentDatabase,
+  catalogue: Catalogue,
   previous?: SearchIndex,
 ): Promise<SearchIndex> {
   const builder = new CorpusBuilder(previous?.corpus);
-  const sheets = await readPublishedSheets(
+  const sheets = await readIndexedSheets(
     database,
+    catalogue,
     previous?.sheets ?? [],
     (textId, translations) => builder.addDocument(textId, translations),
   );

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { SearchQuery, SearchResult } from '../../domain/api';
 import type { CityCentre } from '../../domain/sheetList';
+import type { Catalogue } from '../catalogue';
 import { type ContentDatabase, getContentVersion } from '../db/database';
 import { findSheetStatus } from '../db/sheets';
 import { readSnapshot } from '../db/sqlite';
@@ -10,7 +11,7 @@ import { buildSearchIndex } from './searchIndex';
 /** Well below the 10 s after which the app abandons a request. */
 const UPDATE_TIMEOUT_MS = 5_000;
 
-export interface SearchService {
+interface SearchService {
   /**
    * Waits until the index reflects the database. Past `updateTimeoutMs` it answers from the
    * previous index, less the sheets that are no longer published, while the update goes on.
@@ -22,10 +23,11 @@ export interface SearchService {
 
 export async function createSearchService(
   database: ContentDatabase,
+  catalogue: Catalogue,
   { updateTimeoutMs = UPDATE_TIMEOUT_MS }: { updateTimeoutMs?: number } = {},
 ): Promise<SearchService> {
   let indexedVersion = getContentVersion(database);
-  let index = await buildSearchIndex(database);
+  let index = await buildSearchIndex(database, catalogue);
   let pendingUpdate: Promise<void> | undefined;
 
   const isStale = (): boolean => getContentVersion(database) !== indexedVersion;
@@ -33,7 +35,7 @@ export async function createSearchService(
   async function updateIndex(): Promise<void> {
     while (isStale()) {
       const version = getContentVersion(database);
-      index = await buildSearchIndex(database, index);
+      index = await buildSearchIndex(database, catalogue, index);
       indexedVersion = version;
     }
   }

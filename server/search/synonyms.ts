@@ -10,7 +10,7 @@ import { type Phrase, tokenizePhrase } from './phrases';
 import type { Token, Vocabulary } from './vocabulary';
 
 /** Its `keys` are stems. */
-export interface Synonym extends Phrase {
+interface Synonym extends Phrase {
   /** Includes this synonym. */
   group: Synonym[];
   /** Set on first use. */

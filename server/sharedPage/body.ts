@@ -22,7 +22,7 @@ interface Row {
   trailingFrenchBlocks: Block[];
 }
 
-export interface RenderedBody {
+interface RenderedBody {
   content: Html;
   /** The glossary terms that `content` links to. */
   termIds: string[];

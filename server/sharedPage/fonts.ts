@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { computeHash } from '../db/serialization';
 
 const FONT_DIRECTORY = join(__dirname, '../../assets/web-fonts');
 const FONT_PREFIX = '/fonts/';
@@ -11,8 +11,8 @@ const FONT_WEIGHTS = { Regular: 400, Bold: 700 };
 
 /** The URL holds a hash of the file, so that browsers can cache it without revalidating. */
 function buildFontPath(fileName: string): string {
-  const hash = createHash('sha256').update(readFileSync(join(FONT_DIRECTORY, fileName)));
-  return `${FONT_PREFIX}${fileName}?v=${hash.digest('hex').slice(0, 8)}`;
+  const hash = computeHash(readFileSync(join(FONT_DIRECTORY, fileName)));
+  return `${FONT_PREFIX}${fileName}?v=${hash.slice(0, 8)}`;
 }
 
 const FONT_FACES = FONT_FAMILIES.flatMap(family =>

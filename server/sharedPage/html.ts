@@ -6,7 +6,7 @@ export interface Html {
 }
 
 /** `undefined` and `false` render nothing, which allows `condition && html`…``. */
-export type HtmlValue = Html | string | number | undefined | false | HtmlValue[];
+type HtmlValue = Html | string | number | undefined | false | HtmlValue[];
 
 /** `markup` must not hold unescaped text from an editor or a request. */
 export function trustMarkup(markup: string): Html {

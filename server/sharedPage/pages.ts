@@ -11,7 +11,7 @@ import { type StringKey, translatePair, translateString } from './strings';
 import { renderStringPair, renderText, renderTextPair } from './text';
 
 /** The sheets of a link, in its order. A sheet that is not published is undefined. */
-export type LinkedSheets = (Sheet | undefined)[];
+type LinkedSheets = (Sheet | undefined)[];
 
 export interface Glossary {
   terms: Term[];

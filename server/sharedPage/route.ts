@@ -12,7 +12,7 @@ import { type HtmlDocument, renderDocument } from './document';
 import { fontRoutes } from './fonts';
 import { buildInvalidLinkPage, buildSheetsPage, type Glossary } from './pages';
 
-export interface SharedPageOptions {
+interface SharedPageOptions {
   database: ContentDatabase;
   settings: AppLinkSettings & { publicUrl: string };
 }

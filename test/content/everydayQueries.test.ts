@@ -1,6 +1,5 @@
-import { join } from 'node:path';
-import { importContent } from '../../server/content/commands/importContent';
 import { search, searchIds } from '../server/search/support';
+import { importStarterGuide } from '../server/starterGuide';
 import { createTestServer } from '../support/server';
 import { EVERYDAY_QUERIES } from './everydayQueries';
 
@@ -14,8 +13,7 @@ let server;
 
 beforeAll(async () => {
   server = await createTestServer();
-  const context = { databasePath: server.databasePath, print() {}, printNotice() {} };
-  importContent([join(__dirname, '../../content')], context);
+  importStarterGuide(server.databasePath);
 });
 
 afterAll(() => server.close());
@@ -26,6 +24,18 @@ describe('everyday queries on the starter guide (model-labelled)', () => {
     const expected = expect.stringMatching(`^(${testCase.expectedIds})`);
     expect(ids.slice(0, 3)).toContainEqual(expected);
   });
+});
+
+test.each([
+  ['uk', 'школа', 'primary-school'],
+  ['ru', 'школа', 'primary-school'],
+  ['fr', 'école', 'primary-school'],
+  ['fr', 'apprendre le français', 'french-classes'],
+  ['ar', 'تعلم الفرنسية', 'french-classes'],
+  ['en', 'toothache', 'doctor'],
+  ['uk', 'болить зуб', 'doctor'],
+])('%s "%s" ranks %s first (model-labelled)', async (lang, q, expectedId) => {
+  expect((await searchIds(server, q, { lang }))[0]).toBe(expectedId);
 });
 
 test('"hosing" in English finds housing sheets', async () => {

@@ -110,6 +110,11 @@ test.each([
   expect([response.statusCode, response.json().code]).toEqual([statusCode, code]);
 });
 
+test('an id over the length limit is an unknown sheet', async () => {
+  const response = await server.app.inject(`/sheets/${'a'.repeat(2000)}`);
+  expect(response.json().code).toBe('SHEET_NOT_FOUND');
+});
+
 test.each([
   ['/sheets?age=30', 'age'],
   ['/sheets?level=B1', 'level'],
@@ -117,6 +122,7 @@ test.each([
   ['/sheets?lang=fr&lang=ar', 'lang'],
   ['/sheets?city=Lyon', 'city'],
   ['/sheets?city=69999', 'city'],
+  ['/sheets?city=75018', 'city'],
   ['/sheets?dept=99', 'dept'],
   ['/sheets?limit=0', 'limit'],
   ['/sheets?limit=101', 'limit'],

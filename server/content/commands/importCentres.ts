@@ -2,7 +2,7 @@ import { replaceCityCentres } from '../../db/cities';
 import type { ContentDatabase } from '../../db/database';
 import { prepare } from '../../db/sqlite';
 import { OperatorError } from '../../errors';
-import { createCityIndex } from '../places/cityIndex';
+import { createCityLookup } from '../places/cityLookup';
 import { formatProblem, formatProblems } from '../problems';
 import { type CentreField, readCentresFile } from '../readers/centresFile';
 import type { ColumnOverrides } from '../readers/table';
@@ -21,15 +21,19 @@ export function importCentres(
 ): void {
   withExistingDatabase(context.databasePath, database => {
     context.printNotice(`Reading ${file}…`);
-    const cities = createCityIndex(database);
+    const cities = createCityLookup(database);
     const { centres, unusableRows, headersByField } = readCentresFile(file, cities, columns);
     printColumns(headersByField, context);
     if (centres.length === 0) {
-      throw new OperatorError(formatProblems([{ file, message: 'No usable row' }, ...unusableRows]));
+      throw new OperatorError(
+        formatProblems([{ file, message: 'No usable row' }, ...unusableRows]),
+      );
     }
     const changedCount = replaceCityCentres(database, centres);
     printList('Unusable rows', unusableRows.map(formatProblem), context);
     context.print(`centres: ${changedCount} changed, ${centres.length - changedCount} unchanged`);
-    context.print(`Cities whose centre is still estimated or unknown: ${countInexactCentres(database)}`);
+    context.print(
+      `Cities whose centre is still estimated or unknown: ${countInexactCentres(database)}`,
+    );
   });
 }

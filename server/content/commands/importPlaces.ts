@@ -4,19 +4,19 @@ import { hasCoordinates } from '../../../domain/distance';
 import type { ContentDatabase } from '../../db/database';
 import { saveBundle, type SaveReport } from '../../db/saveBundle';
 import { setSheetStatus } from '../../db/saveSheets';
-import { findSheet } from '../../db/sheets';
+import { findSheet, listStoredPlaces } from '../../db/sheets';
 import { writeAtomically } from '../../db/sqlite';
 import { OperatorError } from '../../errors';
 import { buildPlaces, type PlaceOptions, type PlacesResult } from '../places/buildPlaces';
-import { createCityIndex } from '../places/cityIndex';
+import { createCityLookup } from '../places/cityLookup';
 import { findMissingPlaces, type MissingPlaces } from '../places/missingPlaces';
-import { listIdConflicts, listStoredPlaces } from '../places/storedPlaces';
+import { listIdConflicts } from '../places/storedPlaces';
 import { formatProblem, formatProblems, quoteValue } from '../problems';
 import { describeIssue, getIssuePath } from '../validation/schemaIssues';
 import { type CommandContext, withExistingDatabase } from './context';
 import { printColumns, printList, printSaveReport, printWarnings } from './summary';
 
-export interface ImportPlacesOptions extends PlaceOptions {
+interface ImportPlacesOptions extends PlaceOptions {
   templateId: string;
   archiveMissing?: boolean;
   sourceName?: string;
@@ -52,7 +52,7 @@ function savePlaces(
 ): PlacesReport {
   const template = loadTemplate(database, options);
   context.printNotice(`Reading ${file}…`);
-  const result = buildPlaces(file, template, createCityIndex(database), options);
+  const result = buildPlaces(file, template, createCityLookup(database), options);
   printColumns(result.headersByField, context);
   if (result.places.length === 0) {
     const rowProblems = result.unusableRows.map(({ problem }) => problem);

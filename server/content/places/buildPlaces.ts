@@ -3,21 +3,27 @@ import * as v from 'valibot';
 import { type Sheet, sheetSchema } from '../../../domain/content';
 import { parseTimestamp } from '../../../domain/dates';
 import { type Location, type Problem, quoteValue } from '../problems';
-import { type ColumnOverrides, type Exclusion, readTable, requireColumn, type TableRow } from '../readers/table';
+import {
+  type ColumnOverrides,
+  type Exclusion,
+  readTable,
+  requireColumn,
+  type TableRow,
+} from '../readers/table';
 import type { Located } from '../records';
 import { describeIssue, getIssuePath } from '../validation/schemaIssues';
-import { foldKey, isScientificNotation } from '../values';
-import type { CityIndex } from './cityIndex';
+import { foldKey } from '../values';
+import type { CityLookup } from './cityLookup';
 import { PLACE_COLUMNS, type PlaceCells, type PlaceField } from './columns';
 import { buildContact } from './contact';
 import { parsePoint } from './coordinates';
 import { buildIdFromAddress, buildIdFromRowId } from './placeId';
 import { resolveCity, splitAddress } from './resolveCity';
-import { catchRowError, RowError } from './rowError';
+import { assertNotRounded, catchRowError, RowError } from './rowError';
 
 export const PLACE_SCOPES = ['department', 'city'] as const;
 
-export type PlaceScope = (typeof PLACE_SCOPES)[number];
+type PlaceScope = (typeof PLACE_SCOPES)[number];
 
 export interface PlaceOptions {
   /** For rows whose `scope` cell is empty. */
@@ -62,24 +68,28 @@ export function getInheritedFields(
 function parseScope(text: string): PlaceScope {
   const scope = SCOPES_BY_NAME.get(foldKey(text));
   if (scope) return scope;
-  throw new RowError('scope', `Expected ${PLACE_SCOPES.join(' or ')}, received ${quoteValue(text)}`);
+  throw new RowError(
+    'scope',
+    `Expected ${PLACE_SCOPES.join(' or ')}, received ${quoteValue(text)}`,
+  );
 }
 
 function buildPlaceId(templateId: string, cells: PlaceCells, cityCode: string): string {
   if (cells.id === '') return buildIdFromAddress(templateId, cells.name, cells.address, cityCode);
-  if (!isScientificNotation(cells.id)) return buildIdFromRowId(templateId, cells.id);
-  const message = `${quoteValue(cells.id)} was rounded by a spreadsheet. Format the column as text`;
-  throw new RowError('id', message);
+  assertNotRounded('id', cells.id);
+  return buildIdFromRowId(templateId, cells.id);
 }
 
 function getLatestDate({ updatedAt, source }: Sheet): string {
-  return source && parseTimestamp(source.date) > parseTimestamp(updatedAt) ? source.date : updatedAt;
+  return source && parseTimestamp(source.date) > parseTimestamp(updatedAt)
+    ? source.date
+    : updatedAt;
 }
 
 function buildPlace(
   row: TableRow<PlaceField>,
   template: Sheet,
-  cities: CityIndex,
+  cities: CityLookup,
   defaultScope: PlaceScope,
   onPointError: (error: RowError) => void,
 ): Sheet {
@@ -113,7 +123,7 @@ function buildPlace(
 export function buildPlaces(
   file: string,
   template: Sheet,
-  cities: CityIndex,
+  cities: CityLookup,
   { scope = 'department', columns, exclusions }: PlaceOptions = {},
 ): PlacesResult {
   const table = readTable(file, PLACE_COLUMNS, columns, exclusions);
@@ -148,5 +158,11 @@ export function buildPlaces(
     }
   }
   const { excludedRowCounts, headersByField } = table;
-  return { places: [...places.values()], unusableRows, warnings, excludedRowCounts, headersByField };
+  return {
+    places: [...places.values()],
+    unusableRows,
+    warnings,
+    excludedRowCounts,
+    headersByField,
+  };
 }

@@ -17,7 +17,10 @@ function splitNames(names: string): string[] {
 }
 
 const WEEKDAY_COLUMNS = Object.fromEntries(
-  WEEKDAYS.map(({ field, frenchName: day }) => [field, [field, day, `h ${day}`, `horaires ${day}`]]),
+  WEEKDAYS.map(({ field, frenchName: day }) => [
+    field,
+    [field, day, `h ${day}`, `horaires ${day}`],
+  ]),
 ) as Record<WeekdayField, string[]>;
 
 /** Header names match whatever their letter case, accents, spaces and punctuation. */

@@ -1,15 +1,11 @@
 import type { City, Contact } from '../../../domain/content';
-import { quoteValue } from '../problems';
-import { foldKey, isScientificNotation, normalizeCityCode, stripNumberFormat } from '../values';
+import { foldKey, normalizeCityCode, stripNumberFormat } from '../values';
 import { type PlaceCells, WEEKDAYS } from './columns';
-import { RowError } from './rowError';
+import { assertNotRounded } from './rowError';
 
 /** Restores the leading 0 or + that a spreadsheet drops, and spaces a French number in pairs. */
 function formatPhone(phone: string): string {
-  if (isScientificNotation(phone)) {
-    const message = `${quoteValue(phone)} was rounded by a spreadsheet. Format the column as text`;
-    throw new RowError('phone', message);
-  }
+  assertNotRounded('phone', phone);
   const digits = stripNumberFormat(phone).replace(/[\s.-]/g, '');
   const nationalNumber = /^(?:0|\+?33)?([1-9]\d{8})$/.exec(digits)?.[1];
   return nationalNumber ? `0${nationalNumber}`.replace(/\d\d(?=\d)/g, '$& ') : phone;

@@ -5,7 +5,7 @@ import { parseDecimal } from '../values';
 import type { PlaceCells } from './columns';
 import { RowError } from './rowError';
 
-export type CoordinateCells = Pick<PlaceCells, 'lat' | 'lng' | 'coordinates'>;
+type CoordinateCells = Pick<PlaceCells, 'lat' | 'lng' | 'coordinates'>;
 
 /** How far from its commune's centre a point is still believed. */
 export const MAX_DISTANCE_KM = { exactCentre: 20, estimatedCentre: 50, vastCommune: 250 };
@@ -36,7 +36,11 @@ function getMaxDistanceKm(city: City): number {
  * The row's point, with latitude and longitude exchanged when only that puts it in `city`.
  * Returns undefined when the row has none, and throws when it is invalid or far from `city`.
  */
-export function parsePoint(cells: CoordinateCells, city: City, maxDistanceKm: number = getMaxDistanceKm(city)): Coordinates | undefined {
+export function parsePoint(
+  cells: CoordinateCells,
+  city: City,
+  maxDistanceKm: number = getMaxDistanceKm(city),
+): Coordinates | undefined {
   const [latText, lngText = ''] =
     cells.lat || cells.lng ? [cells.lat, cells.lng] : splitPair(cells.coordinates);
   if (latText === '' && lngText === '') return undefined;

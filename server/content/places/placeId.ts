@@ -7,7 +7,9 @@ const SEPARATOR = '--';
 const HASH_LENGTH = 12;
 
 function buildHashedId(templateId: string, parts: string[]): string {
-  const hash = createHash('sha256').update([templateId, ...parts].join('\n')).digest('hex');
+  const hash = createHash('sha256')
+    .update([templateId, ...parts].join('\n'))
+    .digest('hex');
   const suffix = SEPARATOR + hash.slice(0, HASH_LENGTH);
   return templateId.slice(0, LIMITS.idLength - suffix.length) + suffix;
 }

@@ -2,7 +2,7 @@ import { getCommuneCode } from '../../../domain/cityCodes';
 import type { City } from '../../../domain/content';
 import { quoteValue } from '../problems';
 import { normalizeCityCode } from '../values';
-import type { CityIndex } from './cityIndex';
+import type { CityLookup } from './cityLookup';
 import type { PlaceCells } from './columns';
 import { RowError } from './rowError';
 
@@ -20,7 +20,7 @@ function preferArrondissement(cities: City[]): City[] {
   return arrondissements.length === 1 ? arrondissements : cities;
 }
 
-function listCandidates(postalCode: string, town: string, cities: CityIndex): City[] {
+function listCandidates(postalCode: string, town: string, cities: CityLookup): City[] {
   const namedCities = cities.listByName(town);
   if (postalCode === '') return namedCities;
 
@@ -37,7 +37,7 @@ function listCandidates(postalCode: string, town: string, cities: CityIndex): Ci
 }
 
 /** A postal code typed in the INSEE column is often another commune's valid INSEE code. */
-function isOtherCommune(city: City, postalCode: string, town: string, cities: CityIndex): boolean {
+function isOtherCommune(city: City, postalCode: string, town: string, cities: CityLookup): boolean {
   if (city.postalCodes.includes(postalCode)) return false;
   const namedCodes = cities.listByName(town).map(({ inseeCode }) => getCommuneCode(inseeCode));
   return (
@@ -48,7 +48,7 @@ function isOtherCommune(city: City, postalCode: string, town: string, cities: Ci
 }
 
 /** The commune or arrondissement of a row: by INSEE code, else by postal code and town. */
-export function resolveCity(cells: PlaceCells, cities: CityIndex): City {
+export function resolveCity(cells: PlaceCells, cities: CityLookup): City {
   const { inseeCode, town } = cells;
   const postalCode = normalizeCityCode(cells.postalCode);
   if (postalCode !== '' && !/^\d{5}\b/.test(postalCode)) {

@@ -1,21 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Sheet, SheetStatus } from '../../../domain/content';
+import type { Sheet } from '../../../domain/content';
 import type { ContentDatabase } from '../../db/database';
-import { findSheet, findSheetStatus, listTemplateInstances } from '../../db/sheets';
-import { prepare } from '../../db/sqlite';
+import {
+  findSheet,
+  findSheetStatus,
+  listStoredPlaces,
+  listTemplateInstances,
+} from '../../db/sheets';
 import type { Problem } from '../problems';
 import type { Located } from '../records';
 import { getInheritedFields } from './buildPlaces';
-
-/** The places of every status that share the text of `template`. Reads that text only once. */
-export function listStoredPlaces(database: ContentDatabase, template: Sheet): Sheet[] {
-  const rows = prepare<{ status: SheetStatus; attributes: string }>(
-    database,
-    'SELECT status, attributes FROM sheets WHERE template_id = ? ORDER BY id',
-  ).all(template.id);
-  const { translations } = template;
-  return rows.map(({ status, attributes }) => ({ ...JSON.parse(attributes), status, translations }));
-}
 
 /** The stored places of `template`, rewritten when its theme, needs, ages or levels change. */
 export function listPlacesToUpdate(database: ContentDatabase, template: Sheet): Sheet[] {

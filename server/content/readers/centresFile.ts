@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../../domain/distance';
-import type { CityIndex } from '../places/cityIndex';
+import type { CityLookup } from '../places/cityLookup';
 import { PLACE_COLUMNS } from '../places/columns';
 import { MAX_DISTANCE_KM, parsePoint } from '../places/coordinates';
 import { catchRowError, RowError } from '../places/rowError';
@@ -20,13 +20,13 @@ interface Centre extends Coordinates {
   inseeCode: string;
 }
 
-export interface CentresResult {
+interface CentresResult {
   centres: Centre[];
   unusableRows: Problem[];
   headersByField: Map<CentreField, string>;
 }
 
-function parseCentre({ cells, alignmentError }: TableRow<CentreField>, cities: CityIndex): Centre {
+function parseCentre({ cells, alignmentError }: TableRow<CentreField>, cities: CityLookup): Centre {
   if (alignmentError) throw new RowError('', alignmentError);
   const inseeCode = normalizeCityCode(cells.inseeCode);
   const city = cities.findByCode(inseeCode);
@@ -43,7 +43,7 @@ function parseCentre({ cells, alignmentError }: TableRow<CentreField>, cities: C
 
 export function readCentresFile(
   file: string,
-  cities: CityIndex,
+  cities: CityLookup,
   columns?: ColumnOverrides<CentreField>,
 ): CentresResult {
   const table = readTable(file, CENTRE_COLUMNS, columns);

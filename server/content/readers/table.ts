@@ -24,7 +24,7 @@ export interface TableRow<Field extends string> {
   alignmentError?: string;
 }
 
-export interface Table<Field extends string> {
+interface Table<Field extends string> {
   file: string;
   header: string[];
   /** The header that each field was read from. */
@@ -155,7 +155,13 @@ export function readTable<Field extends string>(
   }
 
   const header = headerValues.map(cleanCell);
-  const table: Table<Field> = { file, header, headersByField: new Map(), rows: [], excludedRowCounts: exclusions.map(() => 0) };
+  const table: Table<Field> = {
+    file,
+    header,
+    headersByField: new Map(),
+    rows: [],
+    excludedRowCounts: exclusions.map(() => 0),
+  };
   const columns = fields.map(field => {
     const override = overrides[field];
     const index = override

@@ -9,7 +9,12 @@ import { isObject } from '../records';
 export function parseYaml(text: string, file: string): unknown {
   try {
     // Pasted text can have a no-break space where YAML needs a space.
-    return parse(text.replace(/^([ -]*\w+:| *-)\u00a0/gm, '$1 '), { schema: 'failsafe', customTags: ['null'], merge: true, logLevel: 'error' });
+    return parse(text.replace(/^([ -]*\w+:| *-)\u00a0/gm, '$1 '), {
+      schema: 'failsafe',
+      customTags: ['null'],
+      merge: true,
+      logLevel: 'error',
+    });
   } catch (error) {
     const [firstLine] = (error as Error).message.split(/:?\n/);
     throw new FileError({ file, message: `Invalid YAML: ${firstLine}` });

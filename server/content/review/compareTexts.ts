@@ -21,7 +21,9 @@ function listFigures(text: string): string[] {
 }
 
 function listLinks(tokens: Token[]): string[] {
-  return tokens.flatMap(token => token.children ?? []).flatMap(token => token.attrGet('href') ?? []);
+  return tokens
+    .flatMap(token => token.children ?? [])
+    .flatMap(token => token.attrGet('href') ?? []);
 }
 
 export function buildTextProfile(plainText: string, markdownText: string): TextProfile {

@@ -13,7 +13,7 @@ const CATEGORY_TITLES = {
 
 type Category = keyof typeof CATEGORY_TITLES;
 
-export interface Finding {
+interface Finding {
   category: Category;
   /** A sheet's id, or the kind and id of another record. */
   subject: string;
@@ -24,9 +24,12 @@ export interface Finding {
 function compareLanguages(subject: string, getProfile: (lang: Language) => TextProfile): Finding[] {
   const frenchProfile = getProfile('fr');
   return LANGUAGES.flatMap(lang =>
-    listDifferences(getProfile(lang), frenchProfile).map(
-      (detail): Finding => ({ category: 'different', subject, lang, detail }),
-    ),
+    listDifferences(getProfile(lang), frenchProfile).map((detail): Finding => ({
+      category: 'different',
+      subject,
+      lang,
+      detail,
+    })),
   );
 }
 

@@ -25,6 +25,12 @@ interface Schema extends v.GenericSchema {
   options?: readonly string[];
 }
 
+function hasCompatibleType(schema: Schema, value: unknown): boolean {
+  if (schema.wrapped) return hasCompatibleType(schema.wrapped, value);
+  if (schema.type === 'number') return /\d/.test(String(value));
+  return !schema.entries || typeof value === 'object';
+}
+
 function coerceDate(text: string, path: FieldPath, reporter: FieldReporter): string {
   const isoDates = listIsoDates(text.trim());
   if (isoDates.length > 1) {
@@ -68,8 +74,10 @@ export function coerceValue(
     return items.map((element, index) => coerceValue(item, element, [...path, index], reporter));
   }
   if (entries && isObject(value)) {
-    const isStrict = schema.type === 'strict_object';
-    const fields = matchFields(value, Object.keys(entries), path, reporter, isStrict);
+    const fields = matchFields(value, Object.keys(entries), path, reporter, {
+      isStrict: schema.type === 'strict_object',
+      canHoldValue: (name, fieldValue) => hasCompatibleType(entries[name], fieldValue),
+    });
     const coercedFields: Record<string, unknown> = {};
     for (const [name, fieldValue] of Object.entries(fields)) {
       const coercedValue = coerceValue(entries[name], fieldValue, [...path, name], reporter);

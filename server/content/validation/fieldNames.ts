@@ -3,6 +3,13 @@ import type { FieldPath, FieldReporter } from './fieldReporter';
 
 const MIN_SHARED_LENGTH = 3;
 
+interface MatchOptions {
+  /** Refuses every unknown field. */
+  isStrict?: boolean;
+  /** Tells a misspelt field from an unrelated one: `lang: "fr"` is no misspelling of `lng`. */
+  canHoldValue?: (knownName: string, value: unknown) => boolean;
+}
+
 function listDeletions(word: string): string[] {
   return [word, ...Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1))];
 }
@@ -27,14 +34,16 @@ export function matchFields(
   knownNames: readonly string[],
   path: FieldPath,
   reporter: FieldReporter,
-  isStrict = false,
+  { isStrict = false, canHoldValue = () => true }: MatchOptions = {},
 ): Record<string, unknown> {
   const fields: Record<string, unknown> = {};
   const unknownNames: string[] = [];
+  // Beside `id`, `_id` is another field and not another spelling.
+  const absentNames = knownNames.filter(name => !Object.hasOwn(object, name));
   for (const [name, value] of Object.entries(object)) {
     const knownName = knownNames.includes(name)
       ? name
-      : knownNames.find(candidate => foldKey(candidate) === foldKey(name));
+      : absentNames.find(candidate => foldKey(candidate) === foldKey(name));
     if (knownName === undefined) unknownNames.push(name);
     else if (knownName in fields) reporter.addError([...path, name], `Repeats ${knownName}`);
     else fields[knownName] = value;
@@ -43,7 +52,10 @@ export function matchFields(
   for (const name of unknownNames) {
     const fieldPath = [...path, name];
     const suggestion = knownNames.find(
-      knownName => !(knownName in fields) && areSimilarNames(name, knownName),
+      knownName =>
+        !(knownName in fields) &&
+        areSimilarNames(name, knownName) &&
+        canHoldValue(knownName, object[name]),
     );
     if (suggestion) reporter.addError(fieldPath, `Unknown field. Did you mean ${suggestion}?`);
     else if (isStrict) reporter.addError(fieldPath, `Expected one of ${knownNames.join(', ')}`);

@@ -24,6 +24,9 @@ test.each([
   [{ templateId: 'new' }, 'templateId: A template cannot have a templateId'],
   [{ scope: 'department', departments: ['20'] }, 'departments: No department "20"'],
   [{ scope: 'city', cityCodes: ['69999'] }, 'cityCodes: No commune has the INSEE code "69999"'],
+  [{ scope: 'city', cityCodes: ['75018'] }, 'cityCodes: No commune has the INSEE code "75018"'],
+  [{ latitude: '45,7' }, 'latitude: Unknown field. Did you mean lat?'],
+  [{ updatedAt: '01/02/2026 10:30' }, 'updatedAt: Ambiguous date'],
   [{ scope: 'city' }, 'cityCodes: Expected at least one code'],
   [{ contact: { phone: 199001234 } }, 'contact.phone: Expected string, received 199001234'],
   [{ lat: 45.7 }, 'lng: Missing'],
@@ -64,22 +67,34 @@ test.each([
   [{ ageBrackets: undefined, age_brackets: ['Over25'] }, { ageBrackets: ['over25'] }],
   [{ departments: [1, '2a'] }, { departments: ['01', '2A'] }],
   [{ cityCodes: [1053] }, { cityCodes: ['01053'] }],
-  [{ lat: '46,2', lng: '5,22' }, { lat: 46.2, lng: 5.22 }],
+  [
+    { lat: '46,2', lng: '5,22' },
+    { lat: 46.2, lng: 5.22 },
+  ],
   [{ updatedAt: '31/03/2026' }, { updatedAt: '2026-03-31' }],
   [{ updatedAt: '1er février 2026' }, { updatedAt: '2026-02-01' }],
   [{ updatedAt: '2026-03-04 10:00:00+0100' }, { updatedAt: '2026-03-04T10:00:00+01:00' }],
+  [{ updatedAt: '2026-03-04 10:00:00+01' }, { updatedAt: '2026-03-04T10:00:00+01:00' }],
+  [{ updatedAt: '2026-03-04 10:00:00 -0400' }, { updatedAt: '2026-03-04T10:00:00-04:00' }],
+  [{ updatedAt: '2026-03-04 10:00:00 UTC' }, { updatedAt: '2026-03-04T10:00:00Z' }],
+  [{ updatedAt: '31/03/2026 10:30' }, { updatedAt: '2026-03-31T10:30' }],
 ])('reads %j as %j', (typed, expected) => {
   workspace.importBundle({ sheets: [{ ...newSheet, ...typed }] });
 
   expect(workspace.findSheet('new')).toEqual({ ...newSheet, ...expected });
 });
 
-test('warns of an unknown field that resembles no known one', () => {
-  const { exitCode, stderr } = workspace.importBundle({ sheets: [{ ...newSheet, note: 'x' }] });
+test.each(['note', '_id', 'lang', 'sourceId'])(
+  'ignores the extra field %s with a warning',
+  name => {
+    const { exitCode, stderr } = workspace.importBundle({
+      sheets: [{ [name]: 'fr', ...newSheet }],
+    });
 
-  expect(exitCode).toBe(0);
-  expect(stderr).toContain('note: Unknown field, ignored');
-});
+    expect(exitCode).toBe(0);
+    expect(stderr).toContain(`${name}: Unknown field, ignored`);
+  },
+);
 
 describe('an id in two files', () => {
   const importTwice = (secondSheet: object) =>

@@ -26,7 +26,9 @@ test('someone in a Creuse village finds the nearest desk in Tigrinya, with its d
   runCommand('centres', writeFile('centres.csv', `insee,lat,lng\n${VILLAGE_CODE},46.05,1.856\n`));
   runCommand('places', writeFile('places.csv', places), '--like', 'desk');
 
-  const response = await server.app.inject(`/sheets?needId=find-class&city=${VILLAGE_CODE}&lang=ti`);
+  const response = await server.app.inject(
+    `/sheets?needId=find-class&city=${VILLAGE_CODE}&lang=ti`,
+  );
 
   expect(response.json().items).toMatchObject([
     { organiser: 'Guichet de Guéret', title: TIGRINYA_TITLE, distanceKm: 13 },

@@ -29,15 +29,24 @@ function runWithoutDatabase(...args: string[]) {
 }
 
 test('import creates the database, from a path relative to where npm was run', () => {
-  expect(runWithoutDatabase('import', 'bundle.json')).toMatchObject({ status: 0, hasDatabase: true });
+  expect(runWithoutDatabase('import', 'bundle.json')).toMatchObject({
+    status: 0,
+    hasDatabase: true,
+  });
 });
 
 test('check needs no database and creates none', () => {
-  expect(runWithoutDatabase('check', 'bundle.json')).toMatchObject({ status: 0, hasDatabase: false });
+  expect(runWithoutDatabase('check', 'bundle.json')).toMatchObject({
+    status: 0,
+    hasDatabase: false,
+  });
 });
 
 test('export fails without a database, rather than write an empty bundle', () => {
-  expect(runWithoutDatabase('export', 'bundle.json')).toMatchObject({ status: 1, hasDatabase: false });
+  expect(runWithoutDatabase('export', 'bundle.json')).toMatchObject({
+    status: 1,
+    hasDatabase: false,
+  });
 });
 
 test('a failure exits non-zero with a message and no stack trace', () => {

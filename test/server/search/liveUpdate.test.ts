@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { Catalogue } from '../../../server/catalogue';
 import { saveBundle } from '../../../server/db/saveBundle';
 import { setSheetStatus } from '../../../server/db/saveSheets';
 import { createSearchService } from '../../../server/search/service';
@@ -79,7 +80,9 @@ test('other requests are answered while a large import is indexed', async () => 
 
 test('past the update timeout, the previous index answers without archived sheets', async () => {
   const { database } = await startServer({ sheets });
-  const service = await createSearchService(database, { updateTimeoutMs: 0 });
+  const service = await createSearchService(database, new Catalogue(database), {
+    updateTimeoutMs: 0,
+  });
   importLargeBundle(database);
   setSheetStatus(database, 'housing', 'archived');
   const { items } = await service.search({ q: 'logement médecin vélo', lang: 'fr' });

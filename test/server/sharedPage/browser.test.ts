@@ -4,8 +4,10 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { findChromium } from '../../../dev/chromium';
 import { LANGUAGES } from '../../../domain/languages';
-import { buildSheet, buildTranslation } from '../../fixtures/builders';
-import { createPageServer } from './pageServer';
+import { saveBundle } from '../../../server/db/saveBundle';
+import { buildBundle, buildSheet, buildTranslation } from '../../fixtures/builders';
+import { createTestServer } from '../../support/server';
+import { importStarterGuide } from '../starterGuide';
 
 const HANDOUT_IDS = 'social-housing,withdrawn,caf-letter';
 const PHONE = '+33 1 99 00 12 34';
@@ -16,8 +18,8 @@ let browser;
 let page;
 
 beforeAll(async () => {
-  server = createPageServer();
-  server.importStarterGuide();
+  server = await createTestServer(undefined, { PUBLIC_URL: 'https://jalon.example' });
+  importStarterGuide(server.databasePath);
   await server.app.listen({ host: '127.0.0.1', port: 0 });
   browser = await chromium.launch({
     executablePath: findChromium(),
@@ -45,7 +47,7 @@ async function openLink(ids, lang) {
 }
 
 async function openSheet(overrides, lang) {
-  server.saveContent({ sheets: [buildSheet(overrides)] });
+  saveBundle(server.database, buildBundle({ sheets: [buildSheet(overrides)] }));
   await openLink('class', lang);
 }
 

@@ -3,19 +3,26 @@ import appConfig from '../../../app.config.json';
 import ar from '../../../assets/strings/ar.json';
 import en from '../../../assets/strings/en.json';
 import { LANGUAGES } from '../../../domain/languages';
-import { buildSheet, buildTerm, buildTranslation } from '../../fixtures/builders';
-import { createPageServer } from './pageServer';
+import { saveBundle } from '../../../server/db/saveBundle';
+import { iterateSheets } from '../../../server/db/sheets';
+import { buildBundle, buildSheet, buildTerm, buildTranslation } from '../../fixtures/builders';
+import { createTestServer } from '../../support/server';
+import { importStarterGuide } from '../starterGuide';
 
 const ENGLISH = buildTranslation({ title: 'French class', summary: 'For beginners.' });
 
 let server;
-beforeEach(() => {
-  server = createPageServer();
+beforeEach(async () => {
+  server = await createTestServer(undefined, { PUBLIC_URL: 'https://jalon.example' });
 });
 afterEach(() => server.close());
 
+function saveContent(content) {
+  saveBundle(server.database, buildBundle(content));
+}
+
 async function renderSheetPage(overrides, lang = 'en') {
-  server.saveContent({ sheets: [buildSheet(overrides)] });
+  saveContent({ sheets: [buildSheet(overrides)] });
   return (await server.app.inject(`/s/class?lang=${lang}`)).body;
 }
 
@@ -84,20 +91,20 @@ describe('glossary terms', () => {
   const term = buildTerm({ explanations: { fr: 'Verse les aides.', en: 'Pays benefits.' } });
 
   it('link to an explanation in both languages', async () => {
-    server.saveContent({ terms: [term] });
+    saveContent({ terms: [term] });
     expect(await renderSheetPage({ translations })).toMatch(
       /href="#term-caf">CAF<.*id="term-caf".*Pays benefits.*Verse les aides/s,
     );
   });
 
   it('are not explained when no sheet of the page uses them', async () => {
-    server.saveContent({ terms: [term] });
+    saveContent({ terms: [term] });
     expect(await renderSheetPage({})).not.toContain('Pays benefits');
   });
 
   it('follow an import without a restart', async () => {
     await renderSheetPage({ translations });
-    server.saveContent({ terms: [term] });
+    saveContent({ terms: [term] });
     expect(await renderSheetPage({ translations })).toContain('Pays benefits');
   });
 });
@@ -109,7 +116,7 @@ describe('a hand-out', () => {
   }
 
   beforeEach(() => {
-    server.saveContent({ sheets: [...'abcdefghij'].map(id => buildNamedSheet(id)) });
+    saveContent({ sheets: [...'abcdefghij'].map(id => buildNamedSheet(id)) });
   });
 
   it('shows ten sheets in the order of the link', async () => {
@@ -129,7 +136,7 @@ describe('a hand-out', () => {
   });
 
   it('says that a sheet is withdrawn and shows the others', async () => {
-    server.saveContent({ sheets: [buildNamedSheet('old', 'archived')] });
+    saveContent({ sheets: [buildNamedSheet('old', 'archived')] });
     const { body, statusCode } = await server.app.inject('/s/old,a?lang=en');
     expect(statusCode).toBe(200);
     expect(body).toContain(en.sheet.unavailableHint);
@@ -138,7 +145,7 @@ describe('a hand-out', () => {
 
   it('answers for a draft exactly as for an unknown id', async () => {
     const unknownResponse = await server.app.inject('/s/new,a');
-    server.saveContent({ sheets: [buildNamedSheet('new', 'draft')] });
+    saveContent({ sheets: [buildNamedSheet('new', 'draft')] });
     expect((await server.app.inject('/s/new,a')).body).toBe(unknownResponse.body);
   });
 
@@ -171,7 +178,7 @@ describe("an editor's text", () => {
       summary: text,
       body: `## ${text}\n\nCAF\n\n1. ${text}\n\n- ${text}`,
     });
-    server.saveContent({
+    saveContent({
       terms: [buildTerm({ term: text, variants: ['CAF'], explanations: { fr: text, en: text } })],
     });
     return renderSheetPage({
@@ -222,7 +229,8 @@ describe('headers', () => {
 });
 
 it('serves each starter sheet in each language in under 15 kB gzipped', async () => {
-  const sheets = server.importStarterGuide().sheets.filter(sheet => sheet.status === 'published');
+  importStarterGuide(server.databasePath);
+  const sheets = [...iterateSheets(server.database)].filter(sheet => sheet.status === 'published');
   const paths = sheets.flatMap(({ id }) => LANGUAGES.map(lang => `/s/${id}?lang=${lang}`));
   const failedPaths = [];
   for (const path of paths) {

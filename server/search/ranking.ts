@@ -2,9 +2,9 @@ import { getDepartmentCode } from '../../domain/cityCodes';
 import { type Filters, matchesFilters } from '../../domain/filter';
 import { getSheetDistanceKm, sortSheets } from '../../domain/order';
 import type { CityCentre } from '../../domain/sheetList';
+import type { IndexedSheet } from './indexedSheets';
 import type { LookAlikeGroup } from './lookAlikes';
 import type { Relevance } from './scoring';
-import type { IndexedSheet } from './publishedSheets';
 import type { SearchIndex } from './searchIndex';
 import { TopList } from './topList';
 
@@ -13,11 +13,13 @@ const MAX_LOOK_ALIKES = 3;
 const LOOK_ALIKE_DECAY = 0.5;
 /** In the competition for the page, a sheet that fails a filter counts for this share. */
 const UNFIT_FACTOR = 0.5;
+/** With no city set, a local sheet is probably far from the user, and counts for this share. */
+const UNKNOWN_CITY_FACTOR = 0.75;
 /** Longer than any distance on Earth. */
 const UNKNOWN_DISTANCE_KM = 50_000;
 const UNFIT_PENALTY_KM = 2 * UNKNOWN_DISTANCE_KM;
 
-export interface PageRequest extends Relevance {
+interface RankingRequest extends Relevance {
   index: SearchIndex;
   filters: Filters;
   origin: CityCentre | undefined;
@@ -30,11 +32,16 @@ interface Hit {
   score: number;
 }
 
-function isFitting({ index, filters }: PageRequest, position: number): boolean {
+function isFitting({ index, filters }: RankingRequest, position: number): boolean {
   return matchesFilters(index.sheets[position].record.summary, filters);
 }
 
-function findBestHit({ scores }: PageRequest, positions: number[]): Hit | undefined {
+function computeWeightedScore({ index, filters }: RankingRequest, hit: Hit): number {
+  const { scope } = index.sheets[hit.position].record.summary;
+  return scope === 'national' || filters.city ? hit.score : hit.score * UNKNOWN_CITY_FACTOR;
+}
+
+function findBestHit({ scores }: RankingRequest, positions: number[]): Hit | undefined {
   let best: Hit | undefined;
   for (const position of positions) {
     if (scores[position] > (best?.score ?? 0)) best = { position, score: scores[position] };
@@ -43,7 +50,7 @@ function findBestHit({ scores }: PageRequest, positions: number[]): Hit | undefi
 }
 
 /** Fitting sheets first, then the nearest. */
-function selectNearest(request: PageRequest, positions: number[]): number[] {
+function selectNearest(request: RankingRequest, positions: number[]): number[] {
   const { index, origin } = request;
   const nearest = new TopList<number>(MAX_LOOK_ALIKES);
   for (const position of positions) {
@@ -56,7 +63,7 @@ function selectNearest(request: PageRequest, positions: number[]): number[] {
   return nearest.items;
 }
 
-function collapseLookAlikes(request: PageRequest, group: LookAlikeGroup): Hit[] {
+function collapseLookAlikes(request: RankingRequest, group: LookAlikeGroup): Hit[] {
   const { scores, keywordMasks, filters } = request;
   const best = findBestHit(request, group.positions);
   if (!best) return [];
@@ -83,7 +90,7 @@ function collapseLookAlikes(request: PageRequest, group: LookAlikeGroup): Hit[] 
 }
 
 /** Whatever else matches, there is room for the best match and for the best national sheet. */
-function selectHits(request: PageRequest): Hit[] {
+function selectHits(request: RankingRequest): Hit[] {
   const { index, scores, limit } = request;
   const best = new TopList<Hit>(1);
   const top = new TopList<Hit>(limit);
@@ -96,7 +103,8 @@ function selectHits(request: PageRequest): Hit[] {
     if (group) seenGroups.add(group);
     for (const hit of group ? collapseLookAlikes(request, group) : [{ position, score }]) {
       best.offerItem(hit, hit.score);
-      top.offerItem(hit, isFitting(request, hit.position) ? hit.score : hit.score * UNFIT_FACTOR);
+      const fitFactor = isFitting(request, hit.position) ? 1 : UNFIT_FACTOR;
+      top.offerItem(hit, computeWeightedScore(request, hit) * fitFactor);
     }
   }
 
@@ -108,11 +116,12 @@ function selectHits(request: PageRequest): Hit[] {
 }
 
 /** Chooses the sheets to show and orders them: fitting ones first, then by score, then as lists do. */
-export function selectPage(request: PageRequest): IndexedSheet[] {
-  const entries = selectHits(request).map(({ position, score }) => {
-    const sheet = request.index.sheets[position];
+export function rankSheets(request: RankingRequest): IndexedSheet[] {
+  const entries = selectHits(request).map(hit => {
+    const sheet = request.index.sheets[hit.position];
     const { id, scope, updatedAt, lat, lng } = sheet.record.summary;
-    const fitRank = isFitting(request, position) ? 0 : 1;
+    const score = computeWeightedScore(request, hit);
+    const fitRank = isFitting(request, hit.position) ? 0 : 1;
     return { id, scope, updatedAt, lat, lng, sheet, score, fitRank };
   });
   return sortSheets(entries, request.origin)

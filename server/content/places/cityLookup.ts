@@ -4,7 +4,7 @@ import { groupBy } from '../../collections';
 import { findCity, listCities, listCitiesByPostalCode } from '../../db/cities';
 import type { ContentDatabase } from '../../db/database';
 
-export interface CityIndex {
+export interface CityLookup {
   /** The code of a former commune gives today's commune. */
   findByCode(code: string): City | undefined;
   listByPostalCode(postalCode: string): City[];
@@ -16,7 +16,7 @@ function getNameKey(name: string): string {
   return foldCityName(name.replace(/^(l['’]|l[ae]?s? )/i, ''));
 }
 
-export function createCityIndex(database: ContentDatabase): CityIndex {
+export function createCityLookup(database: ContentDatabase): CityLookup {
   // Built on first use, because a file with consistent codes never needs it.
   let citiesByName: Map<string, City[]> | undefined;
   return {

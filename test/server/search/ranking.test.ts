@@ -31,6 +31,14 @@ describe('filters', () => {
     ]);
   });
 
+  test.each([
+    [{}, ['national', 'grant']],
+    [{ city: '59350' }, ['grant', 'national']],
+  ])('with %j, equal local and national matches are ordered %j', async (filters, expectedIds) => {
+    const server = await startServer({ sheets: [grant, buildFrenchSheet('national', 'Bourse')] });
+    expect(await searchIds(server, 'bourse', filters)).toEqual(expectedIds);
+  });
+
   test('the best match stays on the page however many weaker sheets fit', async () => {
     const mentions = Array.from({ length: 30 }, (_, index) => buildMention(index));
     const server = await startServer({ sheets: [grant, ...mentions] });

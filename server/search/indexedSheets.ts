@@ -1,17 +1,14 @@
 import type { Names, Sheet } from '../../domain/content';
 import { collectField } from '../../domain/localize';
+import type { Catalogue } from '../catalogue';
 import type { ContentDatabase } from '../db/database';
-import {
-  findTranslations,
-  listPublishedVersions,
-  listSummaries,
-  type SummaryRecord,
-} from '../db/sheets';
+import { listTopicRevisions } from '../db/publishedSheets';
+import { findSheetAddress, findTranslations, type SummaryRecord } from '../db/sheets';
 import { computeLookAlikeKey } from './lookAlikes';
-import { readPostalTown } from './sheetQueries';
 import { yieldWhenDue } from './timeSlicing';
 
 const READ_BATCH_SIZE = 200;
+const POSTAL_TOWN_PATTERN = /\b\d{5} .+$/;
 
 /** Shared by the sheets that have the same translations. */
 interface IndexedText {
@@ -23,20 +20,21 @@ interface IndexedText {
 export interface IndexedSheet {
   record: SummaryRecord;
   text: IndexedText;
-  /** The organiser, the area served and the town of the address. */
+  /** The organiser, the area served, and the postal code and town of the address. */
   names: string;
 }
 
 /** Reuses what is unchanged in `previousSheets`. `indexText` gets each new text and returns its id. */
-export async function readPublishedSheets(
+export async function readIndexedSheets(
   database: ContentDatabase,
+  catalogue: Catalogue,
   previousSheets: IndexedSheet[],
   indexText: (textId: string, translations: Sheet['translations']) => number,
 ): Promise<IndexedSheet[]> {
-  const previousById = new Map<string, IndexedSheet>();
+  const previousByRecord = new Map<SummaryRecord, IndexedSheet>();
   const textsById = new Map<string, IndexedText>();
   for (const sheet of previousSheets) {
-    previousById.set(sheet.record.id, sheet);
+    previousByRecord.set(sheet.record, sheet);
     textsById.set(sheet.record.textId, sheet.text);
     await yieldWhenDue();
   }
@@ -54,23 +52,19 @@ export async function readPublishedSheets(
     return text;
   }
 
-  const sheets: IndexedSheet[] = [];
-  const changedIds: string[] = [];
-  for (const { id, revision } of listPublishedVersions(database)) {
-    const sheet = previousById.get(id);
-    if (sheet?.record.revision === revision) sheets.push(sheet);
-    else changedIds.push(id);
-    await yieldWhenDue();
+  function readSheet(record: SummaryRecord): IndexedSheet | undefined {
+    const { organiser, areaName } = record.summary;
+    const postalTown = findSheetAddress(database, record.id)?.match(POSTAL_TOWN_PATTERN)?.[0];
+    const text = textsById.get(record.textId) ?? readText(record);
+    return text && { record, text, names: [organiser, areaName, postalTown].join('\n') };
   }
-  for (let start = 0; start < changedIds.length; start += READ_BATCH_SIZE) {
-    for (const record of listSummaries(
-      database,
-      changedIds.slice(start, start + READ_BATCH_SIZE),
-    )) {
-      const { organiser, areaName } = record.summary;
-      const names = [organiser, areaName, readPostalTown(database, record.id)].join('\n');
-      const text = textsById.get(record.textId) ?? readText(record);
-      if (text) sheets.push({ record, text, names });
+
+  const sheets: IndexedSheet[] = [];
+  const revisions = listTopicRevisions(database, {});
+  for (let start = 0; start < revisions.length; start += READ_BATCH_SIZE) {
+    for (const record of catalogue.loadRecords(revisions.slice(start, start + READ_BATCH_SIZE))) {
+      const sheet = previousByRecord.get(record) ?? readSheet(record);
+      if (sheet) sheets.push(sheet);
       await yieldWhenDue();
     }
   }
