@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { Sheet } from '../../../domain/content';
 import type { Language } from '../../../domain/languages';
 import { collectField } from '../../../domain/localize';
-import { useIsLargeText } from '../../components/appearance';
 import { BilingualText } from '../../components/BilingualText';
 import { Button } from '../../components/Button';
 import { ContactCard } from '../../components/ContactCard';
 import { Check, Plus } from '../../components/icons';
 import { layout } from '../../components/layout';
+import { PinnedToolbarScrollView } from '../../components/PinnedToolbarScrollView';
 import { TitleBlock } from '../../components/TitleBlock';
 import { useTerms } from '../../store/catalogue';
 import type { Content } from '../../store/content/useResources';
@@ -29,8 +29,6 @@ import { SheetSource } from './SheetSource';
 import { SheetToolbar } from './SheetToolbar';
 import { usePairedBody } from './usePairedBody';
 import { useReadingPosition } from './useReadingPosition';
-
-const TOOLBAR_CHILD_INDEX = 1;
 
 interface SheetReaderProps {
   sheet: Sheet;
@@ -65,7 +63,6 @@ export function SheetReader({
   const handout = useHandout();
   const terms = useTerms();
   const openUrl = useOpenUrl();
-  const isLargeText = useIsLargeText();
   const [chosenLanguage, setChosenLanguage] = useState<Language>();
   const [showsFrench, setShowsFrench] = useState(handout !== undefined);
   const language = chosenLanguage ?? defaultLanguage;
@@ -89,6 +86,27 @@ export function SheetReader({
 
   const { translations, themeId } = sheet;
   const textOptions = { lang: language, showsFrench };
+  const header = (
+    <View ref={position.contentStartRef}>
+      <TitleBlock themeId={themeId} texts={collectField(translations, 'title')} {...textOptions} />
+    </View>
+  );
+  const toolbar = (
+    <SheetToolbar
+      ref={position.toolbarRef}
+      language={language}
+      showsFrench={showsFrench}
+      onChangeLanguage={nextLanguage => {
+        position.savePosition();
+        setChosenLanguage(nextLanguage);
+      }}
+      onChangeShowsFrench={isOn => {
+        position.savePosition();
+        setShowsFrench(isOn);
+      }}
+    />
+  );
+
   return (
     <Screen
       themeId={themeId}
@@ -104,36 +122,14 @@ export function SheetReader({
       footer={handout && <HandoutFooter sheet={sheet} handout={handout} />}
     >
       <View ref={position.viewportRef} style={layout.fill}>
-        <ScrollView
+        <PinnedToolbarScrollView
           ref={position.scrollRef}
-          // With large text, a pinned toolbar would leave too little room to read.
-          stickyHeaderIndices={isLargeText ? [] : [TOOLBAR_CHILD_INDEX]}
+          header={header}
+          toolbar={toolbar}
           onContentSizeChange={position.onContentSizeChange}
           refreshControl={renderRefreshControl(content)}
         >
-          <View ref={position.contentStartRef}>
-            <TitleBlock
-              themeId={themeId}
-              texts={collectField(translations, 'title')}
-              {...textOptions}
-            />
-          </View>
-          <View>
-            <SheetToolbar
-              ref={position.toolbarRef}
-              language={language}
-              showsFrench={showsFrench}
-              onChangeLanguage={nextLanguage => {
-                position.savePosition();
-                setChosenLanguage(nextLanguage);
-              }}
-              onChangeShowsFrench={isOn => {
-                position.savePosition();
-                setShowsFrench(isOn);
-              }}
-            />
-          </View>
-          <View style={[layout.listItem, layout.stack]}>
+          <View style={[layout.content, layout.stack]}>
             <ContentStatus content={content} />
             <SheetNotices sheet={sheet} language={language} showsFrench={showsFrench} />
             <BilingualText texts={collectField(translations, 'summary')} {...textOptions} />
@@ -149,7 +145,7 @@ export function SheetReader({
             <SheetSource sheet={sheet} />
             <RefreshButton status={content} hasLabel />
           </View>
-        </ScrollView>
+        </PinnedToolbarScrollView>
       </View>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type Language, NATIVE_LANGUAGE_NAMES } from '../../../domain/languages';
-import { createStyles } from '../../components/appearance';
+import { createStyles, useIsLargeText } from '../../components/appearance';
 import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { ChevronDown, Languages } from '../../components/icons';
@@ -28,6 +28,7 @@ export function SheetToolbar({
 }: SheetToolbarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isChoosing, setIsChoosing] = useState(false);
 
   function selectLanguage(selectedLanguage: Language): void {
@@ -46,7 +47,7 @@ export function SheetToolbar({
         onPress={() => setIsChoosing(true)}
       />
       {language !== 'fr' && (
-        <View style={styles.toggle}>
+        <View style={isLargeText ? styles.fullWidth : styles.toggle}>
           <Toggle
             label={t('sheet.alsoInFrench')}
             isOn={showsFrench}
@@ -67,11 +68,11 @@ const useStyles = createStyles(colors => ({
   toolbar: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
-    marginBottom: SPACE.md,
     borderBottomWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.paper,
   },
   // The label wraps beside the language button before the switch moves to a line of its own.
   toggle: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-end' },
+  fullWidth: { width: '100%' },
 }));
