@@ -13,7 +13,8 @@ import { SheetCard } from '../components/SheetCard';
 import { TranslatedTitle } from '../components/TitleBlock';
 import { useProfile } from '../store/profile';
 import { useSheets } from '../store/sheets';
-import type { RootScreenProps } from './navigation/routes';
+import { MeetingFrame } from './navigation/MeetingFrame';
+import { resetToHome, type RootScreenProps } from './navigation/routes';
 import { ContentStatus, RefreshButton, renderRefreshControl } from './shared/loadStatus';
 import { Screen } from './shared/Screen';
 import { SheetView } from './sheet/SheetView';
@@ -77,15 +78,19 @@ export function SharedLinkScreen({ route, navigation }: RootScreenProps<'SharedL
   // Before onboarding, the link is the best evidence of which language the user reads.
   return (
     <LanguageProvider language={profile.onboardingDone ? profile.language : language}>
-      {sheetIds.length === 0 && <InvalidLink />}
-      {sheetIds.length === 1 && <SheetView sheetId={sheetIds[0]} defaultLanguage={language} />}
-      {sheetIds.length > 1 && (
-        <SharedSheets
-          sheetIds={sheetIds}
-          language={language}
-          onOpenSheet={sheetId => navigation.navigate('SharedLink', { ids: sheetId, lang })}
-        />
-      )}
+      <MeetingFrame onOpenHandout={() => resetToHome('Handout')}>
+        {sheetIds.length === 0 && <InvalidLink />}
+        {sheetIds.length === 1 && <SheetView sheetId={sheetIds[0]} defaultLanguage={language} />}
+        {sheetIds.length > 1 && (
+          <SharedSheets
+            sheetIds={sheetIds}
+            language={language}
+            onOpenSheet={sheetId =>
+              navigation.navigate('SharedLink', { ids: sheetId, lang }, { pop: true })
+            }
+          />
+        )}
+      </MeetingFrame>
     </LanguageProvider>
   );
 }

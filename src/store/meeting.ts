@@ -6,7 +6,9 @@ import { foregroundCountAtom, meetingAtom } from './atoms';
 import { useSetToast } from './toast';
 import { useTrackEvent } from './usage';
 
-export const MEETING_IDLE_TIMEOUT_MS = 4 * 3_600_000;
+export type { Meeting };
+
+const MEETING_IDLE_TIMEOUT_MS = 4 * 3_600_000;
 /** Activity is recorded, and expiry checked, at this resolution. */
 const ACTIVITY_INTERVAL_MS = 60_000;
 

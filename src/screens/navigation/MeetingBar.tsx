@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../../../domain/palette';
+import { useIsLargeText } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -12,7 +13,7 @@ import { layout } from '../../components/layout';
 import { RADIUS, SPACE } from '../../components/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useUpdateAudience } from '../../store/audience';
-import { useEndMeeting, useMeeting, useMeetingExpiryListener } from '../../store/meeting';
+import { type Meeting, useEndMeeting } from '../../store/meeting';
 import { AudienceDialog } from '../shared/AudienceDialog';
 import { resetToHome } from './routes';
 
@@ -21,23 +22,22 @@ const MIN_WIDTH_FOR_HANDOUT_LABEL = 360;
 
 interface MeetingBarProps {
   onOpenHandout: () => void;
-  onExpiry: () => void;
+  meeting: Meeting;
 }
 
 /** Stays on screen during a meeting, in the same colours in light and dark mode. */
-export function MeetingBar({ onOpenHandout, onExpiry }: MeetingBarProps): ReactNode {
+export function MeetingBar({ meeting, onOpenHandout }: MeetingBarProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { width, fontScale } = useWindowDimensions();
-  const meeting = useMeeting();
+  const isLargeText = useIsLargeText();
   const updateAudience = useUpdateAudience();
   const endMeeting = useEndMeeting();
   const [isEditing, setIsEditing] = useState(false);
-  useMeetingExpiryListener(onExpiry);
-  if (!meeting) return null;
 
-  const summary = [t(`language.${meeting.language}`), meeting.cityName].filter(Boolean).join(' · ');
+  const languageName = t(`language.${meeting.language}`);
+  const summary = [languageName, meeting.cityName].filter(Boolean).join(' · ');
   const handoutLabel = `${t('handout.title')} · ${meeting.handout.length}`;
   const hasRoomForLabel = width / fontScale >= MIN_WIDTH_FOR_HANDOUT_LABEL;
 
@@ -56,7 +56,7 @@ export function MeetingBar({ onOpenHandout, onExpiry }: MeetingBarProps): ReactN
       >
         <Icon icon={HeartHandshake} size={22} color={COLORS.onPrimary} />
         <AppText variant="caption" isBold style={styles.summary}>
-          {summary}
+          {isLargeText ? languageName : summary}
         </AppText>
       </Touchable>
       <Touchable aria-label={handoutLabel} onPress={onOpenHandout} style={layout.row}>

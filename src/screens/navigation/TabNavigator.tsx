@@ -1,15 +1,22 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigationHelpers, TabNavigationState } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar } from '../../components/TabBar';
-import { useMeeting } from '../../store/meeting';
-import { MeetingBar } from './MeetingBar';
+import { useMeetingExpiryListener } from '../../store/meeting';
+import { MeetingFrame } from './MeetingFrame';
 import type { TabParams } from './routes';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+interface TabLayoutProps {
+  state: TabNavigationState<TabParams>;
+  navigation: NavigationHelpers<TabParams>;
+  children: ReactNode;
+}
 
 function NavigatorTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -26,15 +33,24 @@ function NavigatorTabBar({ state, navigation, insets }: BottomTabBarProps): Reac
   return <TabBar tabs={tabs} bottomInset={insets.bottom} />;
 }
 
-/** Removes the insets that the tab bar and the meeting bar already cover. */
+/** Removes the bottom inset, which the tab bar already covers. */
 function TabInsets({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
-  const isMeeting = useMeeting() !== undefined;
-  const remainingInsets = useMemo(
-    () => ({ ...insets, top: isMeeting ? 0 : insets.top, bottom: 0 }),
-    [insets, isMeeting],
-  );
+  const remainingInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>;
+}
+
+function TabLayout({ state, navigation, children }: TabLayoutProps): ReactNode {
+  // Only the tabs are reset: a link that has just opened on top of them stays.
+  useMeetingExpiryListener(() => navigation.reset({ routes: [{ name: 'ExploreTab' }] }));
+  const tabName = state.routes[state.index].name;
+  return (
+    <MeetingFrame
+      onOpenHandout={() => navigation.navigate(tabName, { screen: 'Handout', pop: true })}
+    >
+      {children}
+    </MeetingFrame>
+  );
 }
 
 export function TabNavigator(): ReactNode {
@@ -42,19 +58,8 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={props => <NavigatorTabBar {...props} />}
+      layout={props => <TabLayout {...props} />}
       screenLayout={({ children }) => <TabInsets>{children}</TabInsets>}
-      layout={({ children, state, navigation }) => (
-        <>
-          <MeetingBar
-            // Only the tabs are reset: a link that has just opened on top of them stays.
-            onExpiry={() => navigation.reset({ routes: [{ name: 'ExploreTab' }] })}
-            onOpenHandout={() =>
-              navigation.navigate(state.routes[state.index].name, { screen: 'Handout', pop: true })
-            }
-          />
-          {children}
-        </>
-      )}
     >
       <Tab.Screen name="ExploreTab" component={TabStack} />
       <Tab.Screen name="SearchTab" component={TabStack} />

@@ -1,4 +1,8 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import type { RootParams } from './routes';
 
 interface LinkingSettings {
@@ -23,5 +27,11 @@ export function buildLinkingOptions({
     // Only shared links may come from outside: the other screens trust their parameters.
     getStateFromPath: (path, config) =>
       /^\/?s\//.test(path) ? getStateFromPath(path.split('#')[0], config) : undefined,
+    // Pop back to a link that is already open: native stacks lose touches when they are reordered.
+    getActionFromState: (state, config) => {
+      const action = getActionFromState(state, config);
+      if (action?.type !== 'NAVIGATE') return action;
+      return { ...action, payload: { ...action.payload, pop: true } };
+    },
   };
 }

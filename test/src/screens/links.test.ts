@@ -5,7 +5,7 @@ import uk from '../../../assets/strings/uk.json';
 import { launchApp, LYON } from '../../support/app';
 import { getHeading, listSheetIds } from '../../support/queries';
 import { changeAppState, receiveLink } from '../../support/system';
-import { clearAll, openResults, pressButton } from '../../support/user';
+import { clearAll, openResults, pressButton, startMeeting } from '../../support/user';
 
 const LILLE_LINK = 'https://jalon.example/s/class-lille?lang=ar';
 const LILLE_TITLE = 'درس صباحي في ليل';
@@ -90,4 +90,21 @@ test('the link that launched the app does not open again after "Clear all"', asy
   await clearAll();
 
   expect(getHeading('Choose your language')).toBeOnTheScreen();
+});
+
+test('a link that is already open is returned to, without reordering the stack', async () => {
+  await launchApp({ initialUrl: LILLE_LINK });
+  await receiveLink('https://jalon.example/s/diploma?lang=en');
+  await receiveLink(LILLE_LINK);
+  await pressButton(en.action.back);
+
+  expect(getHeading(en.home.title)).toBeOnTheScreen();
+});
+
+test('the meeting bar stays on screen over a link', async () => {
+  await launchApp({ profile: LYON });
+  await startMeeting('العربية');
+  await receiveLink(LILLE_LINK);
+
+  expect(screen.getByTestId('meeting-bar')).toBeOnTheScreen();
 });
