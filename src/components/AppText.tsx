@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { getDirectionMark } from '../../domain/bidi';
 import { getDirection, type Language } from '../../domain/languages';
 import { applyTypography } from '../../domain/typography';
 import { useColors, useInterfaceLanguage } from './appearance';
-import { type ColorName, getFontFamily, TEXT_VARIANTS, type TextVariant } from './tokens';
+import {
+  type ColorName,
+  getFontFamily,
+  getMaxFontScale,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from './tokens';
 
 export interface AppTextProps extends TextProps {
   /** Defaults to the interface language. */
@@ -16,10 +22,18 @@ export interface AppTextProps extends TextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-/** Titles stop growing here, as the systems' own do, so that their words still fit the screen. */
-const MAX_FONT_SIZE = 36;
+/** Phones clip text to its line, and Arabic script has dots and marks far above and below it. */
+const ARABIC_LINE_HEIGHT_RATIO = 1.65;
 
-const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+function getFontStyle(lang: Language, variant: TextVariant, isBold: boolean): TextStyle {
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const isArabicScript = getDirection(lang) === 'rtl';
+  return {
+    fontFamily: getFontFamily(lang, isBold),
+    fontSize,
+    lineHeight: isArabicScript ? Math.ceil(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight,
+  };
+}
 
 function getLanguageProps(lang: Language): { attributes: object; style: TextStyle } {
   const direction = getDirection(lang);
@@ -51,12 +65,12 @@ export function AppText({
     <Text
       {...languageProps.attributes}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
-        variantStyles[variant],
+        getFontStyle(language, variant, isBold),
         languageProps.style,
-        { color: colors[color], fontFamily: getFontFamily(language, isBold) },
+        { color: colors[color], minWidth: 0 },
         isCentred && { textAlign: 'center' },
         style,
       ]}

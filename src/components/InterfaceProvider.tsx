@@ -30,8 +30,8 @@ export function LanguageProvider({ language, children }: ProviderProps): ReactNo
 export function InterfaceProvider({ language, children }: ProviderProps): ReactNode {
   const isDarkMode = useColorScheme() === 'dark';
 
-  // I18nManager turns the system's own parts, and only after a restart. DirectionBox turns the
-  // app's layout at once.
+  // I18nManager mirrors the system's own parts, and only after a restart. DirectionBox mirrors
+  // the app's layout at once.
   useEffect(() => {
     const isRightToLeft = getDirection(language) === 'rtl';
     I18nManager.allowRTL(isRightToLeft);

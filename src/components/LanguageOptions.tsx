@@ -27,6 +27,7 @@ export function LanguageOptions({ value, onSelect, isCompact }: LanguageOptionsP
           <Touchable
             key={language}
             role="radio"
+            accessibilityLanguage={language}
             aria-checked={language === value}
             onPress={() => onSelect(language)}
             style={[

@@ -6,29 +6,34 @@ import { Icon } from './Icon';
 import { Check, ChevronRight, type LucideIcon } from './icons';
 import { layout } from './layout';
 import { SPACE } from './tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps {
+interface ListRowProps extends TouchableProps {
   icon: LucideIcon;
   /** Colours the icon. */
   themeId?: string;
   /** When set, the row is one of a group of choices. */
   isSelected?: boolean;
-  onPress: () => void;
   children: ReactNode;
 }
 
-export function ListRow({ icon, themeId, isSelected, onPress, children }: ListRowProps): ReactNode {
+export function ListRow({
+  icon,
+  themeId,
+  isSelected,
+  children,
+  ...props
+}: ListRowProps): ReactNode {
   const cardStyles = useCardStyles();
   const colors = useColors();
   const { tint, ink } = useThemeColors(themeId);
-  // Large text needs the whole width, so the decorative icons give way.
+  // Large text needs the whole width, so the decorative icons are hidden.
   const showsIcons = !useIsLargeText();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      onPress={onPress}
+      {...props}
       style={[cardStyles.card, layout.row, styles.row, isSelected && cardStyles.selected]}
     >
       {showsIcons && (

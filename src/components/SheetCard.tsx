@@ -106,7 +106,7 @@ export function SheetCard({
       {isUnavailable ? (
         <Card>{content}</Card>
       ) : (
-        <Touchable onPress={onPress} style={cardStyles.card}>
+        <Touchable accessibilityLanguage={lang} onPress={onPress} style={cardStyles.card}>
           {content}
         </Touchable>
       )}

@@ -87,5 +87,6 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.card,
   },
   selectedPill: { backgroundColor: colors.primaryTint },
-  label: { fontSize: 13 },
+  // With a fixed line height, adjustsFontSizeToFit can shrink the label to 4 points on iOS.
+  label: { fontSize: 13, lineHeight: undefined },
 }));

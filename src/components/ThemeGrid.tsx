@@ -27,7 +27,11 @@ function ThemeTile({
   const { tint, ink } = useThemeColors(theme.id);
   const name = localize(theme.names, lang);
   return (
-    <Touchable onPress={() => onSelect(theme.id)} style={[styles.tile, { backgroundColor: tint }]}>
+    <Touchable
+      accessibilityLanguage={name.lang}
+      onPress={() => onSelect(theme.id)}
+      style={[styles.tile, { backgroundColor: tint }]}
+    >
       <DirectionBox lang={name.lang} style={styles.iconRow}>
         <Icon icon={getThemeIcon(theme.icon)} size={30} color={ink} />
       </DirectionBox>

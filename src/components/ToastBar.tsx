@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { createStyles, useColors } from './appearance';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -19,11 +20,7 @@ export function ToastBar({ message, onUndo, onDismiss }: ToastBarProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   function undoAndDismiss(): void {
     onDismiss();

@@ -12,7 +12,7 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** A labelled switch. It is drawn here because the system's turns only after a restart. */
+/** A labelled switch. It is drawn here because the system's mirrors only after a restart. */
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (

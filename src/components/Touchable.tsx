@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useInterfaceLanguage } from './appearance';
 import { TOUCH_TARGET } from './tokens';
 
 export interface TouchableProps extends PressableProps {
@@ -13,10 +14,17 @@ export interface TouchableProps extends PressableProps {
 }
 
 /** The base of every control: a full-size touch target that shows when it is pressed. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  accessibilityLanguage,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const interfaceLanguage = useInterfaceLanguage();
   return (
     <Pressable
       role="button"
+      // VoiceOver takes the language from the control, not from the text inside it.
+      accessibilityLanguage={accessibilityLanguage ?? interfaceLanguage}
       {...pressableProps}
       style={({ pressed }) => [
         styles.target,

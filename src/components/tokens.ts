@@ -42,7 +42,14 @@ export const TEXT_VARIANTS = {
   caption: { fontSize: 14, lineHeight: 21 },
 } as const;
 
+/** Text stops growing at this size, as the systems' titles do, so that words still fit the screen. */
+const MAX_FONT_SIZE = 36;
+
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize;
+}
 
 const FONT_FAMILIES: Record<Language, string> = {
   fr: 'NotoSans',

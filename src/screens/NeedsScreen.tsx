@@ -33,6 +33,7 @@ export function NeedsScreen({ route, navigation }: ScreenProps<'Needs'>): ReactN
           {needs.data?.map(need => (
             <ListRow
               key={need.id}
+              accessibilityLanguage={language}
               icon={getThemeIcon(theme?.icon)}
               themeId={themeId}
               onPress={() => navigation.navigate('Results', { themeId, needId: need.id })}

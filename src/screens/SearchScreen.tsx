@@ -17,6 +17,7 @@ import { ThemeGrid } from '../components/ThemeGrid';
 import { useAudience } from '../store/audience';
 import { useThemes } from '../store/catalogue';
 import { type SearchOutcome, useSearch } from '../store/search';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import type { ScreenProps } from './navigation/routes';
 import { ResultCard } from './shared/ResultCard';
 import { Screen } from './shared/Screen';
@@ -62,6 +63,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const isTooShort = text.trim().length < LIMITS.minQueryLength;
   const hasHits = outcome !== undefined && outcome.items.length + outcome.terms.length > 0;
   const isEmpty = !isTooShort && !isSearching && !hasHits;
+  useAnnouncement(isTooShort && !isBlank ? t('search.tooShort') : undefined);
+  useAnnouncement(isEmpty ? t('search.empty') : undefined);
 
   return (
     <Screen hasBackButton={false}>
@@ -75,9 +78,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
           onChangeText={setText}
         />
         {isTooShort && (
-          <AppText color="mutedInk" aria-live="polite">
-            {t(isBlank ? 'search.hint' : 'search.tooShort')}
-          </AppText>
+          <AppText color="mutedInk">{t(isBlank ? 'search.hint' : 'search.tooShort')}</AppText>
         )}
         {outcome && <SearchHits outcome={outcome} onRetry={retrySearch} />}
         {isSearching && !hasHits && <LoadingState />}

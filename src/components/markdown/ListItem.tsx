@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useThemeColors } from '../appearance';
 import { AppText } from '../AppText';
 import { layout } from '../layout';
-import { RADIUS, SPACE, TEXT_VARIANTS } from '../tokens';
+import { getMaxFontScale, RADIUS, SPACE, TEXT_VARIANTS } from '../tokens';
 
 interface ListItemProps {
   /** A bullet is drawn when this is undefined. */
@@ -15,7 +15,8 @@ interface ListItemProps {
 /** The number stands in a disc with no full stop, which would land on the wrong side in Arabic. */
 export function ListItem({ stepNumber, themeId, children }: ListItemProps): ReactNode {
   const { tint, ink } = useThemeColors(themeId);
-  const lineHeight = TEXT_VARIANTS.body.lineHeight * useWindowDimensions().fontScale;
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('body'));
+  const lineHeight = TEXT_VARIANTS.body.lineHeight * fontScale;
   return (
     <View style={styles.item}>
       {stepNumber === undefined ? (
