@@ -121,7 +121,7 @@ export const guideSchema = v.object({
   cities: v.array(citySchema),
   /**
    * The national sheets and every sheet that a town of the department can match.
-   * `revision` changes whenever the answer to `GET /sheets/:id` does.
+   * `revision` changes whenever the response to `GET /sheets/:id` does.
    */
   sheets: v.array(v.object({ ...sheetSummarySchema.entries, revision: v.string() })),
   /** Published sheets per need id in all of France, so that `hidden` is the same offline. */

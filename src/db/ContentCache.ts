@@ -31,7 +31,7 @@ function getEntryKey<Payload>(key: StorageKey<Payload>): StorageKey<CacheEntry<P
   return { name: ENTRY_PREFIX + key.name, schema };
 }
 
-/** The API's answers. An entry is evicted for space, oldest first, and never for its age. */
+/** The API's responses. An entry is evicted for space, oldest first, and never for its age. */
 export class ContentCache {
   private readonly mutex = new Mutex();
 

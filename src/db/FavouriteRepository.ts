@@ -101,7 +101,7 @@ export class FavouriteRepository {
     });
   }
 
-  /** Applies the server's answer. A sheet that is not, or no longer, a favourite is ignored. */
+  /** Applies the server's response. A sheet that is not, or no longer, a favourite is ignored. */
   applyBatch({ payload: batch, fetchedAt }: CacheEntry<SheetBatch>): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const updated: Favourite[] = [];

@@ -5,7 +5,7 @@ import type { Monitoring } from './Monitoring';
 import type { ShareService } from './ShareService';
 import type { SpeechService } from './SpeechService';
 
-/** Everything that the app needs from its surroundings. The entry point hands it to `App`. */
+/** The app's platform dependencies. The entry point injects them into `App`. */
 export interface Services {
   contentApi: ContentApi;
   monitoring: Monitoring;

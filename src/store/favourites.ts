@@ -99,7 +99,7 @@ export function useRefreshSheets(): (sheetIds: string[]) => Promise<void> {
         const fetchedAt = Date.now();
         await publishChange(database.favourites.applyBatch({ payload: batch, fetchedAt }));
         for (const sheetId of batch.unavailableIds) {
-          loader.storeAnswer(getSheetResource(sheetId), { payload: null, fetchedAt });
+          loader.storeResponse(getSheetResource(sheetId), { payload: null, fetchedAt });
         }
       }
     },

@@ -39,7 +39,7 @@ function useDownloadGuide(): (departmentCode: string | null | undefined) => Prom
         await downloadGuide(contentApi, database, departmentCode ?? undefined, setProgress),
       );
       usage.trackEvent({ name: 'guide_saved' });
-      // A dropped sheet may have moved, so only the API's answer can mark it as withdrawn. After a
+      // A dropped sheet may have moved, so only the API's response can mark it as withdrawn. After a
       // failure, its other copies are checked when they expire.
       await refreshSheets(await listDroppedIds(database, previousSheets)).catch(() => undefined);
     } finally {

@@ -53,7 +53,7 @@ function useListQuery({ themeId, needId, mode }: ResultsRequest): SheetListQuery
   return isNeedEmpty ? themeQuery : needQuery;
 }
 
-/** The pages of one scope that follow the first answer. */
+/** The pages of one scope that follow the first response. */
 function listPageQueries(
   query: SheetListQuery,
   scope: Scope,

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import type { Language } from '../../domain/languages';
 import { buildPrintLink, buildShareLink } from '../../domain/shareLinks';
 import { useAppContext } from './appContext';
@@ -40,16 +40,12 @@ export function useSheetSharing(sheetIds: string[], lang: Language): SheetSharin
   const { services, usage } = useAppContext();
   const shareText = useShareText();
   const openUrl = useOpenUrl();
-  const link = buildShareLink(services.publicUrl, sheetIds, lang);
-  // Android and iOS would hand a shared link back to the app, not to a browser.
-  const printLink =
-    Platform.OS === 'web' ? link : buildPrintLink(services.publicUrl, sheetIds, lang);
   return {
-    link,
+    link: buildShareLink(services.publicUrl, sheetIds, lang),
     shareMessage: async message => {
       if (await shareText(message)) usage.trackEvent({ name: 'sheet_shared' });
     },
-    openPrintPage: () => openUrl(printLink),
+    openPrintPage: () => openUrl(buildPrintLink(services.publicUrl, sheetIds, lang)),
   };
 }
 

@@ -25,7 +25,7 @@ async function requestAndroidPosition(): Promise<PositionResult> {
   return result === RESULTS.GRANTED ? readPosition() : { status: 'denied' };
 }
 
-/** Resolves on either answer: `getCurrentPosition` then reports a refusal. */
+/** Resolves on either response: `getCurrentPosition` then reports a refusal. */
 function requestIosAuthorization(): Promise<void> {
   // The library's own request stays on, because an "Allow Once" grant expires.
   Geolocation.setRNConfiguration({

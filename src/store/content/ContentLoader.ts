@@ -8,7 +8,7 @@ export interface ContentCopy<Payload> extends CacheEntry<Payload> {
   isPartial?: boolean;
 }
 
-/** One answer of the API: how to fetch it, how long it stays fresh, and where else it is saved. */
+/** One response of the API: how to fetch it, how long it stays fresh, and where else it is saved. */
 export interface Resource<Payload> extends StorageKey<Payload> {
   maxAgeMs: number;
   fetchPayload(api: ContentApi): Promise<Payload>;
@@ -91,10 +91,10 @@ export class ContentLoader {
     return pendingFetch;
   }
 
-  /** Publishes and caches an answer that the server has just given. */
-  storeAnswer<Payload>(resource: Resource<Payload>, copy: CacheEntry<Payload>): void {
+  /** Publishes and caches a response that the server has just given. */
+  storeResponse<Payload>(resource: Resource<Payload>, copy: CacheEntry<Payload>): void {
     this.updateState(resource, { copy, isLoading: false, hasFailed: false });
-    // A failed cache write loses nothing of the user's: the answer is fetched again next time.
+    // A failed cache write loses nothing of the user's: the response is fetched again next time.
     this.database.cache.writeEntry(resource, copy).catch(() => undefined);
   }
 
@@ -102,7 +102,7 @@ export class ContentLoader {
     this.updateState(resource, { isLoading: true });
     try {
       const payload = await resource.fetchPayload(this.api);
-      this.storeAnswer(resource, { payload, fetchedAt: Date.now() });
+      this.storeResponse(resource, { payload, fetchedAt: Date.now() });
     } catch {
       this.updateState(resource, { isLoading: false, hasFailed: true });
       this.onRequestFailure();

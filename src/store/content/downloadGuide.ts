@@ -29,7 +29,7 @@ export async function downloadGuide(
   onProgress: (fraction: number) => void,
 ): Promise<GuideStatus> {
   const guide = await api.getGuide(departmentCode).catch(throwRequestError);
-  // Taken now, so that a slow download does not supersede answers that arrive meanwhile.
+  // Taken now, so that a slow download does not supersede responses that arrive meanwhile.
   const fetchedAt = Date.now();
   const byteCountById = new Map<string, number>();
   for (const summary of guide.sheets) {
