@@ -18,7 +18,10 @@ export const scopeSchema = v.picklist(SCOPES);
 export const idSchema = v.pipe(
   v.string(),
   v.maxLength(LIMITS.idLength),
-  v.regex(/^[A-Za-z0-9][\w.-]*$/, 'Expected only ASCII letters, digits, ".", "_" and "-"'),
+  v.regex(
+    /^[\w-][\w.:-]*$/,
+    'Expected only ASCII letters, digits, "_", "-" and, except first, "." and ":"',
+  ),
 );
 export const cityCodeSchema = v.pipe(
   v.string(),
@@ -70,7 +73,7 @@ export const namesSchema = createLanguageMapSchema(requiredTitleSchema, titleSch
 
 export const themeSchema = v.object({
   id: idSchema,
-  slug: idSchema,
+  slug: requiredTitleSchema,
   order: v.pipe(v.number(), v.integer()),
   icon: titleSchema,
   names: namesSchema,
