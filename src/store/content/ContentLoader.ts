@@ -31,7 +31,8 @@ export function chooseBestCopy<Payload>(
   second: ContentCopy<Payload> | undefined,
 ): ContentCopy<Payload> | undefined {
   if (!first || !second) return first ?? second;
-  if (Boolean(first.isPartial) !== Boolean(second.isPartial)) return first.isPartial ? second : first;
+  if (Boolean(first.isPartial) !== Boolean(second.isPartial))
+    return first.isPartial ? second : first;
   return second.fetchedAt > first.fetchedAt ? second : first;
 }
 

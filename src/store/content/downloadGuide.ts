@@ -58,7 +58,10 @@ export async function downloadGuide(
     departmentCode: guide.departmentCode,
     departmentName: guide.departmentName,
     sheetCount: savedGuide.sheets.length,
-    byteCount: [...byteCountById.values()].reduce((sum, count) => sum + count, countBytes(savedGuide)),
+    byteCount: [...byteCountById.values()].reduce(
+      (sum, count) => sum + count,
+      countBytes(savedGuide),
+    ),
     fetchedAt,
   };
   await repository.commitGuide(savedGuide, status);

@@ -12,7 +12,8 @@ export async function searchOffline(
 ): Promise<SearchResult> {
   const guide = (await database.guide.readGuide())?.payload;
   const origin = guide?.cities.find(city => city.inseeCode === query.city);
-  const savedTerms = guide?.terms ?? (await database.cache.readEntry(TERMS_RESOURCE))?.payload ?? [];
+  const savedTerms =
+    guide?.terms ?? (await database.cache.readEntry(TERMS_RESOURCE))?.payload ?? [];
   const foldedQuery = foldText(query.q, 'fr');
   return {
     items: searchTitles(await listSavedSheets(database), query, origin),

@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import { type Guide, type SheetList, type SheetListQuery, sheetListSchema } from '../../../domain/api';
+import {
+  type Guide,
+  type SheetList,
+  type SheetListQuery,
+  sheetListSchema,
+} from '../../../domain/api';
 import { searchCities } from '../../../domain/citySearch';
 import { type CityTablePart, cityTablePartSchema } from '../../../domain/cityTable';
 import {

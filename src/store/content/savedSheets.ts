@@ -51,9 +51,14 @@ export async function listSavedSheets(database: DeviceDatabase): Promise<SheetSu
 }
 
 /** The ids of those of `sheets` that the saved guide should hold, given their area, but lacks. */
-export async function listDroppedIds(database: DeviceDatabase, sheets: SheetSummary[]): Promise<string[]> {
+export async function listDroppedIds(
+  database: DeviceDatabase,
+  sheets: SheetSummary[],
+): Promise<string[]> {
   const guide = (await database.guide.readGuide())?.payload;
   if (!guide) return [];
   const keptIds = new Set(guide.sheets.map(({ id }) => id));
-  return sheets.filter(sheet => isInGuideArea(guide, sheet) && !keptIds.has(sheet.id)).map(({ id }) => id);
+  return sheets
+    .filter(sheet => isInGuideArea(guide, sheet) && !keptIds.has(sheet.id))
+    .map(({ id }) => id);
 }
