@@ -5,7 +5,7 @@ import { readSettings } from '../server/settings';
 import { serveBrowserApp } from './serveBrowserApp';
 
 const DEFAULT_WEB_PORT = 5173;
-const TYPESCRIPT_LOADER = ['--import', 'tsx'];
+const TYPESCRIPT_LOADER = ['--require', 'tsx/cjs'];
 
 async function importStarterGuide(): Promise<void> {
   const command = [...TYPESCRIPT_LOADER, 'server/content/main.ts', 'import', 'content'];
