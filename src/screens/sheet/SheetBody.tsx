@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Term } from '../../../domain/content';
@@ -14,54 +14,84 @@ import type { ReadingPosition } from './useReadingPosition';
 
 /** What it is, who can apply, how to do it, contact. */
 const SECTION_ICONS = [Info, Users, ListChecks, Phone];
+/** About one screen of rows. */
+const URGENT_ROW_COUNT = 8;
 
-interface SheetBodyProps {
-  body: LocalizedBody;
+interface RowOptions {
   themeId: string;
-  terms: Term[] | undefined;
-  /** The language in which terms are explained. */
-  language: Language;
   spokenSectionIndex: number | undefined;
   rowViews: ReadingPosition['rowViews'];
 }
 
-export const SheetBody = memo(function SheetBody({
+interface SheetRowProps extends RowOptions {
+  body: LocalizedBody;
+  index: number;
+}
+
+interface SheetBodyProps extends RowOptions {
+  body: LocalizedBody;
+  terms: Term[] | undefined;
+  /** The language in which terms are explained. */
+  language: Language;
+  anchorRowIndex: number;
+}
+
+const SheetRow = memo(function SheetRow({
   body,
+  index,
   themeId,
-  terms,
-  language,
   spokenSectionIndex,
   rowViews,
+}: SheetRowProps): ReactNode {
+  const row = body.rows[index];
+  const headingIndex = body.rows.filter(({ block }) => block?.kind === 'heading').indexOf(row);
+  return (
+    <View
+      ref={view => {
+        rowViews.current[index] = view;
+      }}
+    >
+      <BodyRow
+        row={row}
+        lang={body.lang}
+        themeId={themeId}
+        isPairedByBlock={body.granularity === 'block'}
+        headingIcon={
+          row.sectionIndex === spokenSectionIndex ? Volume2 : SECTION_ICONS[headingIndex]
+        }
+      />
+    </View>
+  );
+});
+
+export const SheetBody = memo(function SheetBody({
+  body,
+  terms,
+  language,
+  anchorRowIndex,
+  ...rowOptions
 }: SheetBodyProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const [openTermId, setOpenTermId] = useState<string>();
   const actions = useMemo(() => ({ onOpenUrl: openUrl, onOpenTerm: setOpenTermId }), [openUrl]);
   const openTerm = terms?.find(term => term.id === openTermId);
-  const headingRows = body.rows.filter(row => row.block?.kind === 'heading');
+
+  // When the body changes, the rows below the screen are rendered after the visible ones are painted.
+  const deferredBody = useDeferredValue(body);
+  const isDeferred = (index: number): boolean =>
+    index >= anchorRowIndex + URGENT_ROW_COUNT && index < deferredBody.rows.length;
 
   return (
     <MarkdownActionsContext value={actions}>
       <View testID="sheet-body">
-        {body.rows.map((row, index) => (
-          <View
+        {body.rows.map((_, index) => (
+          <SheetRow
             key={index}
-            ref={view => {
-              rowViews.current[index] = view;
-            }}
-          >
-            <BodyRow
-              row={row}
-              lang={body.lang}
-              themeId={themeId}
-              isPairedByBlock={body.granularity === 'block'}
-              headingIcon={
-                row.sectionIndex === spokenSectionIndex
-                  ? Volume2
-                  : SECTION_ICONS[headingRows.indexOf(row)]
-              }
-            />
-          </View>
+            body={isDeferred(index) ? deferredBody : body}
+            index={index}
+            {...rowOptions}
+          />
         ))}
       </View>
       {openTerm && (

@@ -139,6 +139,7 @@ export function SheetReader({
               terms={terms}
               language={language}
               spokenSectionIndex={currentSegment?.sectionIndex}
+              anchorRowIndex={position.anchorRowIndex}
               rowViews={position.rowViews}
             />
             <ContactCard sheet={sheet} onOpenUrl={openUrl} />

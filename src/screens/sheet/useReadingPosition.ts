@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useLayoutEffect, useRef } from 'react';
+import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import type { PairedRow } from '../../../domain/pairing';
 
@@ -13,10 +13,12 @@ export interface ReadingPosition {
   scrollRef: RefObject<ScrollView | null>;
   /** The first view of the scrolled content. */
   contentStartRef: RefObject<View | null>;
-  /** The sticky toolbar, which covers the top of the viewport. */
+  /** The pinned toolbar, which covers the top of the viewport. */
   toolbarRef: RefObject<View | null>;
   /** The view of each row, by row index. */
   rowViews: RefObject<(View | null)[]>;
+  /** The index of the row that was being read at the last `savePosition`. */
+  anchorRowIndex: number;
   /** The row being read, or undefined while the start of the body is still in view. */
   findAnchor: () => Anchor | undefined;
   /** Call before a change of `rows`; the same row is then scrolled back to where it was. */
@@ -46,6 +48,7 @@ export function useReadingPosition(rows: RowPosition[]): ReadingPosition {
   const toolbarRef = useRef<View>(null);
   const rowViews = useRef<(View | null)[]>([]);
   const savedAnchor = useRef<Anchor>(undefined);
+  const [anchorRowIndex, setAnchorRowIndex] = useState(0);
 
   function findAnchor(): Anchor | undefined {
     const viewportTop = getTop(viewportRef.current);
@@ -73,9 +76,11 @@ export function useReadingPosition(rows: RowPosition[]): ReadingPosition {
     contentStartRef,
     toolbarRef,
     rowViews,
+    anchorRowIndex,
     findAnchor,
     savePosition: () => {
       savedAnchor.current = findAnchor();
+      setAnchorRowIndex(savedAnchor.current ? findRowIndex(rows, savedAnchor.current) : 0);
     },
     // A native scroll view clamps the first scroll to its old content size, so it is repeated.
     onContentSizeChange: () => {
