@@ -1,5 +1,5 @@
 import type { SheetList, SheetListItem, SheetListQuery, SheetSummary } from './api';
-import { type City, SCOPES, type Sheet } from './content';
+import { type City, type Names, SCOPES, type Sheet } from './content';
 import { roundDistanceKm } from './distance';
 import { listFailedFilters, matchesFilters } from './filter';
 import type { Language } from './languages';
@@ -9,7 +9,12 @@ import { getSheetDistanceKm, sortSheets } from './order';
 
 export type CityCentre = Pick<City, 'lat' | 'lng' | 'isCentreEstimated'>;
 
-export function summarizeSheet(sheet: Sheet, areaName: string | null): SheetSummary {
+/** A literal gives all summaries one V8 shape. With a spread, every later read of them is slower. */
+export function buildSummary(
+  sheet: Omit<SheetSummary, 'titles' | 'areaName'>,
+  titles: Names,
+  areaName: string | null,
+): SheetSummary {
   return {
     id: sheet.id,
     type: sheet.type,
@@ -24,9 +29,13 @@ export function summarizeSheet(sheet: Sheet, areaName: string | null): SheetSumm
     lat: sheet.lat,
     lng: sheet.lng,
     updatedAt: sheet.updatedAt,
-    titles: collectField(sheet.translations, 'title'),
+    titles,
     areaName,
   };
+}
+
+export function summarizeSheet(sheet: Sheet, areaName: string | null): SheetSummary {
+  return buildSummary(sheet, collectField(sheet.translations, 'title'), areaName);
 }
 
 export function buildListItem(

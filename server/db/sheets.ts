@@ -1,6 +1,7 @@
 import type { SheetSummary } from '../../domain/api';
 import type { Names, Sheet, SheetStatus } from '../../domain/content';
 import type { Language } from '../../domain/languages';
+import { buildSummary } from '../../domain/sheetList';
 import { getOrCreate } from '../collections';
 import type { ContentDatabase } from './database';
 import { prepare } from './sqlite';
@@ -97,28 +98,6 @@ export function readBody(database: ContentDatabase, textId: string, lang: Langua
   return prepare<string | null>(database, sql).pluck().get(`$.${lang}.body`, textId) ?? '';
 }
 
-/** A literal gives all summaries one V8 shape. With a spread, every later read of them is slower. */
-function buildSummary(row: SummaryRow, titles: Names): SheetSummary {
-  const sheet: SheetAttributes = JSON.parse(row.attributes);
-  return {
-    id: sheet.id,
-    type: sheet.type,
-    needIds: sheet.needIds,
-    themeId: sheet.themeId,
-    organiser: sheet.organiser,
-    scope: sheet.scope,
-    departments: sheet.departments,
-    cityCodes: sheet.cityCodes,
-    ageBrackets: sheet.ageBrackets,
-    frenchLevels: sheet.frenchLevels,
-    lat: sheet.lat,
-    lng: sheet.lng,
-    updatedAt: sheet.updatedAt,
-    titles,
-    areaName: row.areaName,
-  };
-}
-
 /** The summaries of the sheets of `ids` that exist, whatever their status. Reads no body. */
 export function listSummaries(database: ContentDatabase, ids: readonly string[]): SummaryRecord[] {
   const selectTitles = prepare(database, 'SELECT titles FROM texts WHERE id = ?').pluck();
@@ -133,6 +112,11 @@ export function listSummaries(database: ContentDatabase, ids: readonly string[])
     const titles = getOrCreate(titlesByTextId, textId, () =>
       JSON.parse(selectTitles.get(textId) as string),
     );
-    return { id, revision, textId, summary: buildSummary(row, titles) };
+    return {
+      id,
+      revision,
+      textId,
+      summary: buildSummary(JSON.parse(row.attributes) as SheetAttributes, titles, row.areaName),
+    };
   });
 }
