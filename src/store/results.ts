@@ -4,6 +4,7 @@ import { getParentCommuneName } from '../../domain/cityCodes';
 import { type Scope, SCOPES } from '../../domain/content';
 import { LIMITS } from '../../domain/limits';
 import { buildFilterQuery } from '../utils/audience';
+import { useAppContext } from './appContext';
 import { useAudience } from './audience';
 import { getSheetListResource } from './content/resources';
 import { type Content, useResource, useResources } from './content/useResources';
@@ -69,11 +70,13 @@ function listPageQueries(
 export function useResults(
   request: ResultsRequest,
 ): Content<Results> & { expandGroup: (scope: Scope) => void } {
+  const { loader } = useAppContext();
   const { cityCode, cityName } = useAudience();
   const query = useListQuery(request);
   const [pageCounts, setPageCounts] = useState({ city: 0, department: 0, national: 0 });
 
-  const firstPage = useResource(getSheetListResource(query)).data;
+  // `useResources` below loads the first page and subscribes to it.
+  const firstPage = loader.getState(getSheetListResource(query)).copy?.payload;
   const pageQueries = SCOPES.flatMap(scope =>
     listPageQueries(query, scope, pageCounts[scope], firstPage?.counts[scope] ?? 0),
   ).filter(pageQuery => !query.scope || pageQuery.scope === query.scope);
