@@ -53,7 +53,11 @@ export function PinnedToolbarScrollView({
         <View style={isPinned && { height: toolbarHeight }}>{!isPinned && measuredToolbar}</View>
         {children}
       </ScrollView>
-      {isPinned && <View style={styles.pinned}>{measuredToolbar}</View>}
+      {isPinned && (
+        <View testID="pinned-toolbar" style={styles.pinned}>
+          {measuredToolbar}
+        </View>
+      )}
     </>
   );
 }
