@@ -6,7 +6,7 @@ import { parseSheetIds } from '../../domain/shareLinks';
 import { buildListItem, summarizeSheet } from '../../domain/sheetList';
 import { EmptyState } from '../components/EmptyState';
 import { ArchiveX, TriangleAlert } from '../components/icons';
-import { LanguageProvider } from '../components/InterfaceProvider';
+import { LanguageProvider } from '../components/LanguageProvider';
 import { layout } from '../components/layout';
 import { Notice } from '../components/Notice';
 import { SheetCard } from '../components/SheetCard';
@@ -77,7 +77,10 @@ export function SharedLinkScreen({ route, navigation }: RootScreenProps<'SharedL
 
   // Before onboarding, the link is the best evidence of which language the user reads.
   return (
-    <LanguageProvider language={profile.onboardingDone ? profile.language : language}>
+    <LanguageProvider
+      language={profile.onboardingDone ? profile.language : language}
+      style={layout.fill}
+    >
       <MeetingFrame onOpenHandout={() => resetToHome('Handout')}>
         {sheetIds.length === 0 && <InvalidLink />}
         {sheetIds.length === 1 && <SheetView sheetId={sheetIds[0]} defaultLanguage={language} />}

@@ -21,7 +21,9 @@ export type StringKey = ParseKeys;
 
 const STRINGS: Record<Language, object> = { fr, en, uk, ar, ps, fa, ti, ru };
 
-export function createI18n(language: Language): i18n {
+const instances: Partial<Record<Language, i18n>> = {};
+
+function createI18n(language: Language): i18n {
   const instance = createInstance();
   instance.init({
     lng: language,
@@ -34,4 +36,9 @@ export function createI18n(language: Language): i18n {
     interpolation: { escapeValue: false },
   });
   return instance;
+}
+
+/** One instance for each language, because two parts of the app can be in different ones. */
+export function getI18n(language: Language): i18n {
+  return (instances[language] ??= createI18n(language));
 }

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar } from 'react-native';
-import { useColors, useIsDarkMode } from '../../components/appearance';
+import { type ReactNode, useEffect } from 'react';
+import { I18nManager, KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
+import { getDirection } from '../../../domain/languages';
+import { DarkModeContext, useColors, useIsDarkMode } from '../../components/appearance';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
-import { InterfaceProvider } from '../../components/InterfaceProvider';
 import { layout } from '../../components/layout';
 import { useRecordMeetingActivity } from '../../store/meeting';
 import { useProfile } from '../../store/profile';
 import { useTrackEvent } from '../../store/usage';
 import { RecoveryScreen } from '../RecoveryScreen';
+import { ProfileLanguageProvider } from './ProfileLanguageProvider';
 import { RootNavigator, type RootNavigatorProps } from './RootNavigator';
 
 function AppFrame(props: RootNavigatorProps): ReactNode {
@@ -30,7 +31,11 @@ function AppFrame(props: RootNavigatorProps): ReactNode {
       <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
       <ErrorBoundary
         onError={() => trackEvent({ name: 'render_failed' })}
-        renderFallback={retryRender => <RecoveryScreen onRetry={retryRender} />}
+        renderFallback={retryRender => (
+          <ProfileLanguageProvider style={layout.fill}>
+            <RecoveryScreen onRetry={retryRender} />
+          </ProfileLanguageProvider>
+        )}
       >
         <RootNavigator {...props} />
       </ErrorBoundary>
@@ -38,11 +43,20 @@ function AppFrame(props: RootNavigatorProps): ReactNode {
   );
 }
 
-/** Controls are always in the profile's language, during a meeting too. */
 export function AppShell(props: RootNavigatorProps): ReactNode {
+  const isDarkMode = useColorScheme() === 'dark';
+  const isRightToLeft = getDirection(useProfile().language) === 'rtl';
+
+  // I18nManager mirrors the system's own parts, and only after a restart. DirectionBox mirrors
+  // the app's layout at once.
+  useEffect(() => {
+    I18nManager.allowRTL(isRightToLeft);
+    I18nManager.forceRTL(isRightToLeft);
+  }, [isRightToLeft]);
+
   return (
-    <InterfaceProvider language={useProfile().language}>
+    <DarkModeContext value={isDarkMode}>
       <AppFrame {...props} />
-    </InterfaceProvider>
+    </DarkModeContext>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMeeting } from '../../store/meeting';
 import { MeetingBar } from './MeetingBar';
+import { ProfileLanguageProvider } from './ProfileLanguageProvider';
 
 interface MeetingFrameProps {
   onOpenHandout: () => void;
@@ -16,7 +17,11 @@ export function MeetingFrame({ onOpenHandout, children }: MeetingFrameProps): Re
   const remainingInsets = useMemo(() => ({ ...insets, top }), [insets, top]);
   return (
     <>
-      {meeting && <MeetingBar meeting={meeting} onOpenHandout={onOpenHandout} />}
+      {meeting && (
+        <ProfileLanguageProvider>
+          <MeetingBar meeting={meeting} onOpenHandout={onOpenHandout} />
+        </ProfileLanguageProvider>
+      )}
       <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
     </>
   );

@@ -9,10 +9,13 @@ import { OnboardingScreen } from '../OnboardingScreen';
 import { SharedLinkScreen } from '../SharedLinkScreen';
 import { buildLinkingOptions } from './linking';
 import { navigationRef, type RootParams } from './routes';
+import { withScreenProviders } from './screenProviders';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 
 const Root = createNativeStackNavigator<RootParams>();
+const Onboarding = withScreenProviders(OnboardingScreen);
+const SharedLink = withScreenProviders(SharedLinkScreen);
 
 export interface RootNavigatorProps {
   getInitialUrl: () => Promise<string | null>;
@@ -47,13 +50,13 @@ export function RootNavigator({ getInitialUrl }: RootNavigatorProps): ReactNode 
         ) : (
           <Root.Screen
             name="Onboarding"
-            component={OnboardingScreen}
+            component={Onboarding}
             getId={({ params }) => String(params?.stepIndex)}
           />
         )}
         <Root.Screen
           name="SharedLink"
-          component={SharedLinkScreen}
+          component={SharedLink}
           getId={({ params }) => `${params.ids}?${params.lang}`}
         />
       </Root.Navigator>

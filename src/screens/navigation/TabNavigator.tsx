@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { TabBar } from '../../components/TabBar';
 import { useMeetingExpiryListener } from '../../store/meeting';
 import { MeetingFrame } from './MeetingFrame';
+import { ProfileLanguageProvider } from './ProfileLanguageProvider';
 import type { TabParams } from './routes';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
@@ -57,7 +58,11 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={props => <NavigatorTabBar {...props} />}
+      tabBar={props => (
+        <ProfileLanguageProvider>
+          <NavigatorTabBar {...props} />
+        </ProfileLanguageProvider>
+      )}
       layout={props => <TabLayout {...props} />}
       screenLayout={({ children }) => <TabInsets>{children}</TabInsets>}
     >

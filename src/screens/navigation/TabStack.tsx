@@ -11,10 +11,22 @@ import { ResultsScreen } from '../ResultsScreen';
 import { SearchScreen } from '../SearchScreen';
 import { SheetScreen } from '../SheetScreen';
 import type { StackParams, TabParams } from './routes';
+import { withScreenProviders } from './screenProviders';
 import { TABS } from './tabs';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const Home = withScreenProviders(HomeScreen);
+const Search = withScreenProviders(SearchScreen);
+const Favourites = withScreenProviders(FavouritesScreen);
+const Me = withScreenProviders(MeScreen);
+const Needs = withScreenProviders(NeedsScreen);
+const Results = withScreenProviders(ResultsScreen);
+const Sheet = withScreenProviders(SheetScreen);
+const HelpSomeone = withScreenProviders(HelpSomeoneScreen);
+const Handout = withScreenProviders(HandoutScreen);
+const Page = withScreenProviders(PageScreen);
 
 export function TabStack({ route }: { route: { name: keyof TabParams } }): ReactNode {
   return (
@@ -22,16 +34,16 @@ export function TabStack({ route }: { route: { name: keyof TabParams } }): React
       initialRouteName={TABS[route.name].firstScreen}
       screenOptions={useStackOptions()}
     >
-      <Stack.Screen name="Home" component={HomeScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Favourites" component={FavouritesScreen} />
-      <Stack.Screen name="Me" component={MeScreen} />
-      <Stack.Screen name="Needs" component={NeedsScreen} />
-      <Stack.Screen name="Results" component={ResultsScreen} />
-      <Stack.Screen name="Sheet" component={SheetScreen} />
-      <Stack.Screen name="HelpSomeone" component={HelpSomeoneScreen} />
-      <Stack.Screen name="Handout" component={HandoutScreen} />
-      <Stack.Screen name="Page" component={PageScreen} />
+      <Stack.Screen name="Home" component={Home} />
+      <Stack.Screen name="Search" component={Search} />
+      <Stack.Screen name="Favourites" component={Favourites} />
+      <Stack.Screen name="Me" component={Me} />
+      <Stack.Screen name="Needs" component={Needs} />
+      <Stack.Screen name="Results" component={Results} />
+      <Stack.Screen name="Sheet" component={Sheet} />
+      <Stack.Screen name="HelpSomeone" component={HelpSomeone} />
+      <Stack.Screen name="Handout" component={Handout} />
+      <Stack.Screen name="Page" component={Page} />
     </Stack.Navigator>
   );
 }

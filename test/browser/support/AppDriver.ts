@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { AgeBracket, FrenchLevel } from '../../../domain/content';
 import { type Language, NATIVE_LANGUAGE_NAMES } from '../../../domain/languages';
-import { createI18n, type StringKey } from '../../../src/utils/i18n';
+import { getI18n, type StringKey } from '../../../src/utils/i18n';
 import { fetchNeed, fetchTheme, getAppUrl, getServerUrl } from './server';
 import { readStorage } from './storage';
 import { matchPrefix, matchText } from './text';
@@ -17,7 +17,7 @@ export interface Person {
 }
 
 const CARD_ID_PREFIX = 'sheet-card-';
-const i18n = createI18n('fr');
+const i18n = getI18n('fr');
 
 export function translate(key: StringKey, language: Language, values = {}): string {
   return i18n.t(key, { ...values, lng: language });

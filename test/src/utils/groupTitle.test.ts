@@ -1,5 +1,5 @@
 import { formatGroupTitle } from '../../../src/utils/groupTitle';
-import { createI18n } from '../../../src/utils/i18n';
+import { getI18n } from '../../../src/utils/i18n';
 
 test.each([
   ['Lens', 'À Lens'],
@@ -7,5 +7,5 @@ test.each([
   ['Les Lilas', 'Aux Lilas'],
   ['La Rochelle', 'À La Rochelle'],
 ])('heads the sheets of %s with "%s" in French', (cityName, expectedTitle) => {
-  expect(formatGroupTitle(createI18n('fr').t, 'city', cityName)).toBe(expectedTitle);
+  expect(formatGroupTitle(getI18n('fr').t, 'city', cityName)).toBe(expectedTitle);
 });
