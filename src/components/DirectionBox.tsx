@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { getDirection, type Language } from '../../domain/languages';
 
 interface DirectionBoxProps extends ViewProps {
   lang: Language;
+  ref?: Ref<View>;
 }
 
 /** Lays its children out in the direction of `lang`, whatever the system's or the parent's is. */

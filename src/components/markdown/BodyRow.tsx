@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import type { Language } from '../../../domain/languages';
 import type { PairedRow } from '../../../domain/pairing';
@@ -20,6 +20,7 @@ interface BlockViewProps extends MarkdownAppearance {
 }
 
 interface BodyRowProps {
+  ref?: Ref<View>;
   row: PairedRow;
   lang: Language;
   themeId?: string;
@@ -45,6 +46,7 @@ const BlockView = memo(function BlockView({
 
 /** One block of a body, followed by the French that is paired with it. */
 export function BodyRow({
+  ref,
   row,
   lang,
   themeId,
@@ -61,7 +63,11 @@ export function BodyRow({
   const text = block && <BlockView block={block} lang={lang} isAside={false} themeId={themeId} />;
 
   return (
-    <DirectionBox lang={lang} style={[styles.row, asideBlocks.length > 0 && styles.pairedRow]}>
+    <DirectionBox
+      ref={ref}
+      lang={lang}
+      style={[styles.row, asideBlocks.length > 0 && styles.pairedRow]}
+    >
       {isHeading ? (
         <View style={[layout.spread, styles.heading]}>
           <View style={[layout.row, layout.shrink]}>

@@ -19,24 +19,27 @@ function getHeadingLevel({ type }: ASTNode): 2 | 3 | undefined {
 }
 
 const renderChildren: RenderFunction = (node, children) => (
-  <Fragment key={node.key}>{children}</Fragment>
+  <Fragment key={node.index}>{children}</Fragment>
 );
 const renderContent: RenderFunction = node => node.content;
 const renderLineBreak: RenderFunction = () => '\n';
 const renderCodeBlock: RenderFunction = node => (
-  <Paragraph key={node.key}>{node.content.trim()}</Paragraph>
+  <Paragraph key={node.index}>{node.content.trim()}</Paragraph>
 );
 // The app's fonts have no italics, which Arabic and Ethiopic scripts do not use.
 const renderEmphasis: RenderFunction = (node, children) => (
-  <Strong key={node.key}>{children}</Strong>
+  <Strong key={node.index}>{children}</Strong>
 );
 const renderTableCell: RenderFunction = (node, children) => (
-  <View key={node.key} style={layout.fill}>
+  <View key={node.index} style={layout.fill}>
     {children}
   </View>
 );
 
-/** One rule for each node type that domain/markdown.ts can produce. */
+/**
+ * One rule for each node type that domain/markdown.ts can produce. Elements are keyed by index:
+ * `node.key` is new at each parse, so a change of language would mount every native view again.
+ */
 const RULES: RenderRules = {
   paragraph: renderChildren,
   blockquote: renderChildren,
@@ -53,7 +56,7 @@ const RULES: RenderRules = {
     const firstNumber = Number(list.attributes.start ?? 1);
     const stepNumber = list.type === 'ordered_list' ? firstNumber + node.index : undefined;
     return (
-      <ListItem key={node.key} stepNumber={stepNumber}>
+      <ListItem key={node.index} stepNumber={stepNumber}>
         {children}
       </ListItem>
     );
@@ -62,7 +65,7 @@ const RULES: RenderRules = {
   thead: renderChildren,
   tbody: renderChildren,
   tr: (node, children) => (
-    <View key={node.key} style={layout.row}>
+    <View key={node.index} style={layout.row}>
       {children}
     </View>
   ),
@@ -71,7 +74,7 @@ const RULES: RenderRules = {
   code_block: renderCodeBlock,
   fence: renderCodeBlock,
   inline: (node, children, [parent]) => (
-    <Paragraph key={node.key} headingLevel={getHeadingLevel(parent)}>
+    <Paragraph key={node.index} headingLevel={getHeadingLevel(parent)}>
       {children}
     </Paragraph>
   ),
@@ -81,14 +84,14 @@ const RULES: RenderRules = {
   hardbreak: renderLineBreak,
   strong: renderEmphasis,
   em: renderEmphasis,
-  s: (node, children) => <Strikethrough key={node.key}>{children}</Strikethrough>,
+  s: (node, children) => <Strikethrough key={node.index}>{children}</Strikethrough>,
   link: (node, children) => (
-    <Link key={node.key} url={node.attributes.href}>
+    <Link key={node.index} url={node.attributes.href}>
       {children}
     </Link>
   ),
   term: (node, children) => (
-    <TermMark key={node.key} termId={node.attributes['data-term']}>
+    <TermMark key={node.index} termId={node.attributes['data-term']}>
       {children}
     </TermMark>
   ),

@@ -46,21 +46,16 @@ const SheetRow = memo(function SheetRow({
   const row = body.rows[index];
   const headingIndex = body.rows.filter(({ block }) => block?.kind === 'heading').indexOf(row);
   return (
-    <View
+    <BodyRow
       ref={view => {
         rowViews.current[index] = view;
       }}
-    >
-      <BodyRow
-        row={row}
-        lang={body.lang}
-        themeId={themeId}
-        isPairedByBlock={body.granularity === 'block'}
-        headingIcon={
-          row.sectionIndex === spokenSectionIndex ? Volume2 : SECTION_ICONS[headingIndex]
-        }
-      />
-    </View>
+      row={row}
+      lang={body.lang}
+      themeId={themeId}
+      isPairedByBlock={body.granularity === 'block'}
+      headingIcon={row.sectionIndex === spokenSectionIndex ? Volume2 : SECTION_ICONS[headingIndex]}
+    />
   );
 });
 
