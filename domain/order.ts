@@ -17,6 +17,11 @@ function compareValues<Value extends number | string>(a: Value, b: Value): numbe
   return a < b ? -1 : 1;
 }
 
+/** Parsed on first use, because distances decide most comparisons and parsing is slow. */
+function getTimestamp(entry: { sheet: SortableSheet; timestamp?: number }): number {
+  return (entry.timestamp ??= parseTimestamp(entry.sheet.updatedAt));
+}
+
 /** Sorts by scope, then nearest first (unknown distances last), then newest first, then by id. */
 export function sortSheets<Item extends SortableSheet>(
   sheets: readonly Item[],
@@ -27,13 +32,12 @@ export function sortSheets<Item extends SortableSheet>(
       sheet,
       scopeIndex: SCOPES.indexOf(sheet.scope),
       distanceKm: getSheetDistanceKm(sheet, origin) ?? Infinity,
-      updatedAt: parseTimestamp(sheet.updatedAt),
     }))
     .sort(
       (a, b) =>
         compareValues(a.scopeIndex, b.scopeIndex) ||
         compareValues(a.distanceKm, b.distanceKm) ||
-        compareValues(b.updatedAt, a.updatedAt) ||
+        compareValues(getTimestamp(b), getTimestamp(a)) ||
         compareValues(a.sheet.id, b.sheet.id),
     )
     .map(({ sheet }) => sheet);

@@ -38,13 +38,24 @@ export function summarizeSheet(sheet: Sheet, areaName: string | null): SheetSumm
   return buildSummary(sheet, collectField(sheet.translations, 'title'), areaName);
 }
 
+export function getDistanceFields(
+  sheet: SheetSummary,
+  origin: CityCentre | undefined,
+): Pick<SheetListItem, 'distanceKm' | 'isDistanceEstimated'> {
+  const distanceKm = getSheetDistanceKm(sheet, origin);
+  return {
+    distanceKm: distanceKm === null ? null : roundDistanceKm(distanceKm),
+    isDistanceEstimated: distanceKm !== null && origin?.isCentreEstimated === true,
+  };
+}
+
 export function buildListItem(
   sheet: SheetSummary,
   lang: Language,
   origin: CityCentre | undefined,
 ): SheetListItem {
   const title = localize(sheet.titles, lang);
-  const distanceKm = getSheetDistanceKm(sheet, origin);
+  const { distanceKm, isDistanceEstimated } = getDistanceFields(sheet, origin);
   return {
     id: sheet.id,
     type: sheet.type,
@@ -56,8 +67,8 @@ export function buildListItem(
     lang: title.lang,
     frenchTitle: sheet.titles.fr,
     organiser: sheet.organiser ?? null,
-    distanceKm: distanceKm === null ? null : roundDistanceKm(distanceKm),
-    isDistanceEstimated: distanceKm !== null && origin?.isCentreEstimated === true,
+    distanceKm,
+    isDistanceEstimated,
   };
 }
 

@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { Catalogue } from './catalogue';
 import type { ContentDatabase } from './db/database';
 import { handleError, handleUnknownRoute } from './errorHandling';
+import { listRoutes } from './lists/route';
 import { buildLoggingOptions, type LogStream } from './logging';
 import { cityRoutes } from './routes/cities';
 import { contentRoutes } from './routes/content';
@@ -60,7 +61,8 @@ export function buildApp({ database, settings, logStream }: AppOptions): Fastify
   app.get('/health', () => ({ status: 'ok' }));
   app.register(contentRoutes, { database });
   app.register(cityRoutes, { database });
-  app.register(sheetRoutes, { database, catalogue });
+  app.register(sheetRoutes, { database });
+  app.register(listRoutes, { database, catalogue });
   app.register(guideRoutes, { database, catalogue });
   app.register(searchRoutes, { database, catalogue });
   app.register(sharedPageRoutes, { database, settings });

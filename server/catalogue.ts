@@ -1,7 +1,6 @@
-import { cacheByContentVersion, type ContentDatabase } from './db/database';
+import type { ContentDatabase } from './db/database';
 import { listDepartmentRevisions, listTopicRevisions, type Topic } from './db/publishedSheets';
 import { listSummaries, type SheetRevision, type SummaryRecord } from './db/sheets';
-import { SheetIndex } from './sheetIndex';
 
 /**
  * The one in-memory copy of the sheets' summaries, shared by lists, the offline guide and search.
@@ -10,25 +9,13 @@ import { SheetIndex } from './sheetIndex';
 export class Catalogue {
   private readonly database: ContentDatabase;
   private readonly records = new Map<string, SummaryRecord>();
-  private readonly getIndexes: () => Map<string, SheetIndex>;
 
   constructor(database: ContentDatabase) {
     this.database = database;
-    this.getIndexes = cacheByContentVersion(database, () => new Map());
   }
 
-  /** Call it inside `readSnapshot`. */
-  getIndex(topic: Topic): SheetIndex {
-    const key = `${topic.needId ?? ''} ${topic.themeId ?? ''}`;
-    const indexes = this.getIndexes();
-    let index = indexes.get(key);
-    if (!index) {
-      const records = this.loadRecords(listTopicRevisions(this.database, topic));
-      index = new SheetIndex(records.map(({ summary }) => summary));
-      // Keeping empty indexes would let requests for unknown ids fill the memory.
-      if (records.length > 0) indexes.set(key, index);
-    }
-    return index;
+  listTopicRecords(topic: Topic): SummaryRecord[] {
+    return this.loadRecords(listTopicRevisions(this.database, topic));
   }
 
   listDepartmentRecords(departmentCode: string | undefined): SummaryRecord[] {

@@ -21,14 +21,19 @@ export function openDatabase(path: string): ContentDatabase {
   return database;
 }
 
+function readCounter(database: ContentDatabase, sql: string): number {
+  return prepare(database, sql).pluck().get() as number;
+}
+
 /**
  * A number that changes after any write. It is comparable only on the same connection.
  * Inside `readSnapshot`, it is the version of that snapshot.
  */
 export function getContentVersion(database: ContentDatabase): number {
-  const readCounter = (sql: string): number => prepare(database, sql).pluck().get() as number;
   // data_version counts the commits of other connections only.
-  return readCounter('PRAGMA data_version') + readCounter('SELECT total_changes()');
+  return (
+    readCounter(database, 'PRAGMA data_version') + readCounter(database, 'SELECT total_changes()')
+  );
 }
 
 /** Returns a getter that calls `build` on first use, and again after the content has changed. */

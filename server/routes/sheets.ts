@@ -1,39 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { SHEET_ERROR_CODES, type SheetList } from '../../domain/api';
-import { departmentCodeSchema, idSchema, scopeSchema } from '../../domain/content';
+import { SHEET_ERROR_CODES } from '../../domain/api';
+import { idSchema } from '../../domain/content';
 import { LIMITS } from '../../domain/limits';
-import type { Catalogue } from '../catalogue';
 import type { ContentDatabase } from '../db/database';
 import { findPublishedSheetJson, findSheetStatus } from '../db/sheets';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
-import {
-  filterParameterEntries,
-  integerParameterSchema,
-  limitParameterSchema,
-  parseParameters,
-  resolveCityParameter,
-  resolveDepartmentName,
-} from './parameters';
-
-const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
-
-const listQuerySchema = v.object({
-  ...filterParameterEntries,
-  needId: v.optional(idSchema),
-  themeId: v.optional(idSchema),
-  dept: v.optional(departmentCodeSchema),
-  ignoreFilters: v.optional(
-    v.pipe(
-      v.picklist(['true', 'false']),
-      v.transform(value => value === 'true'),
-    ),
-  ),
-  scope: v.optional(scopeSchema),
-  limit: v.optional(limitParameterSchema, String(LIMITS.defaultPageSize)),
-  offset: v.optional(integerParameterSchema, '0'),
-});
+import { parseParameters } from './parameters';
+import { sendJson } from './sendJson';
 
 const batchQuerySchema = v.object({
   ids: v.pipe(
@@ -70,26 +45,16 @@ function buildBatchJson(database: ContentDatabase, ids: string[]): Buffer {
 
 export async function sheetRoutes(
   app: FastifyInstance,
-  { database, catalogue }: { database: ContentDatabase; catalogue: Catalogue },
+  { database }: { database: ContentDatabase },
 ): Promise<void> {
-  app.get('/sheets', (request): SheetList => {
-    const query = parseParameters(listQuerySchema, request.query);
-    return readSnapshot(database, () => {
-      const city = resolveCityParameter(database, query.city);
-      const departmentName = resolveDepartmentName(database, query.dept);
-      const list = catalogue.getIndex(query).select({ ...query, city: city?.inseeCode }, city);
-      return { ...list, departmentName: city?.departmentName ?? departmentName };
-    });
-  });
-
   app.get<{ Params: { id: string } }>('/sheets/:id', ({ params: { id } }, reply) => {
     const json = readSnapshot(database, () => getSheetJson(database, id));
-    reply.type(JSON_CONTENT_TYPE).send(json);
+    sendJson(reply, json);
   });
 
   app.get('/sheet-batch', (request, reply) => {
     const { ids } = parseParameters(batchQuerySchema, request.query);
     const json = readSnapshot(database, () => buildBatchJson(database, ids));
-    reply.type(JSON_CONTENT_TYPE).send(json);
+    sendJson(reply, json);
   });
 }
