@@ -7,6 +7,7 @@ import { getOrCreate } from '../collections';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import type { Topic } from '../db/publishedSheets';
 import { readSnapshot } from '../db/sqlite';
+import { sendJson } from '../routes/json';
 import {
   filterParameterEntries,
   integerParameterSchema,
@@ -15,7 +16,6 @@ import {
   resolveCityParameter,
   resolveDepartmentName,
 } from '../routes/parameters';
-import { sendJson } from '../routes/sendJson';
 import { ListSerializer } from './listSerializer';
 import { SheetIndex } from './sheetIndex';
 

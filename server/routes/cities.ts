@@ -8,6 +8,7 @@ import { findCity, iterateCities, listLocatedCities } from '../db/cities';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
+import { compressJson, PRECOMPRESSED_ROUTE, sendJson } from './json';
 import { integerParameterSchema, parseParameters } from './parameters';
 
 const searchQuerySchema = v.object({
@@ -23,7 +24,7 @@ export async function cityRoutes(
   { database }: { database: ContentDatabase },
 ): Promise<void> {
   const getTable = cacheByContentVersion(database, () =>
-    buildCityTable(listLocatedCities(database)),
+    buildCityTable(listLocatedCities(database)).map(compressJson),
   );
   // Built once: an import can change a city's centre, but not its names or postal codes.
   let index: CityIndex | undefined;
@@ -44,7 +45,7 @@ export async function cityRoutes(
     return city;
   });
 
-  app.get('/city-table/:part', request => {
-    return getTable()[parseParameters(tableParamsSchema, request.params).part];
+  app.get('/city-table/:part', PRECOMPRESSED_ROUTE, (request, reply) => {
+    sendJson(reply, getTable()[parseParameters(tableParamsSchema, request.params).part]);
   });
 }

@@ -4,6 +4,7 @@ import { idSchema, pageSchema } from '../../domain/content';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { findPage, listNeeds, listTerms, listThemes } from '../db/records';
 import { HttpError } from '../errors';
+import { compressJson, PRECOMPRESSED_ROUTE, sendJson } from './json';
 import { parseParameters } from './parameters';
 
 const needsQuerySchema = v.object({ themeId: v.optional(idSchema) });
@@ -14,7 +15,9 @@ export async function contentRoutes(
 ): Promise<void> {
   const getThemes = cacheByContentVersion(database, () => listThemes(database));
   const getNeeds = cacheByContentVersion(database, () => listNeeds(database));
-  const getTerms = cacheByContentVersion(database, () => listTerms(database));
+  const getTerms = cacheByContentVersion(database, () =>
+    compressJson({ items: listTerms(database) }),
+  );
 
   app.get('/themes', () => ({ items: getThemes() }));
 
@@ -23,7 +26,7 @@ export async function contentRoutes(
     return { items: getNeeds().filter(need => !themeId || need.themeId === themeId) };
   });
 
-  app.get('/terms', () => ({ items: getTerms() }));
+  app.get('/terms', PRECOMPRESSED_ROUTE, (_request, reply) => sendJson(reply, getTerms()));
 
   app.get<{ Params: { slug: string } }>('/pages/:slug', ({ params: { slug } }) => {
     const page = v.is(pageSchema.entries.slug, slug) ? findPage(database, slug) : undefined;

@@ -3,11 +3,13 @@ import * as v from 'valibot';
 import type { Guide } from '../../domain/api';
 import { departmentCodeSchema } from '../../domain/content';
 import type { Catalogue } from '../catalogue';
+import { getOrCreate } from '../collections';
 import { listCitiesByDepartment } from '../db/cities';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { countSheetsByNeed } from '../db/publishedSheets';
 import { listNeeds, listPages, listTerms, listThemes } from '../db/records';
 import { readSnapshot } from '../db/sqlite';
+import { compressJson, PRECOMPRESSED_ROUTE, sendJson } from './json';
 import { parseParameters, resolveDepartmentName } from './parameters';
 
 const guideQuerySchema = v.object({ dept: v.optional(departmentCodeSchema) });
@@ -17,10 +19,13 @@ export async function guideRoutes(
   { database, catalogue }: { database: ContentDatabase; catalogue: Catalogue },
 ): Promise<void> {
   const getSheetCountByNeed = cacheByContentVersion(database, () => countSheetsByNeed(database));
+  const getJsonByDepartment = cacheByContentVersion(
+    database,
+    () => new Map<string | undefined, Buffer>(),
+  );
 
-  app.get('/guide', (request): Guide => {
-    const { dept } = parseParameters(guideQuerySchema, request.query);
-    return readSnapshot(database, () => ({
+  function buildGuide(dept: string | undefined): Guide {
+    return {
       departmentCode: dept ?? null,
       departmentName: resolveDepartmentName(database, dept),
       themes: listThemes(database),
@@ -32,6 +37,14 @@ export async function guideRoutes(
         .listDepartmentRecords(dept)
         .map(({ summary, revision }) => ({ ...summary, revision })),
       sheetCountByNeed: getSheetCountByNeed(),
-    }));
+    };
+  }
+
+  app.get('/guide', PRECOMPRESSED_ROUTE, (request, reply) => {
+    const { dept } = parseParameters(guideQuerySchema, request.query);
+    const json = readSnapshot(database, () =>
+      getOrCreate(getJsonByDepartment(), dept, () => compressJson(buildGuide(dept))),
+    );
+    sendJson(reply, json);
   });
 }

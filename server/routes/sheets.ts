@@ -7,8 +7,8 @@ import type { ContentDatabase } from '../db/database';
 import { findPublishedSheetJson, findSheetStatus } from '../db/sheets';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
+import { sendJson } from './json';
 import { parseParameters } from './parameters';
-import { sendJson } from './sendJson';
 
 const batchQuerySchema = v.object({
   ids: v.pipe(
