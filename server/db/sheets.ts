@@ -26,11 +26,20 @@ interface SummaryRow extends Omit<SummaryRecord, 'summary'> {
   attributes: string;
 }
 
-const SELECT_JSON = `
-  SELECT CAST(json_set(attributes, '$.status', status, '$.translations', json(translations)) AS BLOB)
-  FROM sheets JOIN texts ON texts.id = text_id`;
+// Concatenated, because `json_set` would parse the eight texts only to write them out again.
+const SHEET_JSON = `substr(attributes, 1, length(attributes) - 1)
+  || ',"status":"' || status || '","translations":' || translations || '}'`;
+const SELECT_JSON = `SELECT CAST(${SHEET_JSON} AS BLOB) FROM sheets JOIN texts ON texts.id = text_id`;
 const SELECT_JSON_BY_ID = `${SELECT_JSON} WHERE sheets.id = ?`;
 const SELECT_PUBLISHED_JSON_BY_ID = `${SELECT_JSON_BY_ID} AND status = 'published'`;
+const SELECT_BATCH_JSON = `
+  SELECT CAST(concat(
+    '{"items":[', group_concat(${SHEET_JSON}), '],"unavailableIds":',
+    json_group_array(requested.value) FILTER (WHERE sheets.id IS NULL), '}'
+  ) AS BLOB)
+  FROM json_each(?) AS requested
+    LEFT JOIN sheets ON sheets.id = requested.value AND status = 'published'
+    LEFT JOIN texts ON texts.id = text_id`;
 
 /** Finds a sheet of any status. */
 export function findSheet(database: ContentDatabase, id: string): Sheet | undefined {
@@ -41,6 +50,12 @@ export function findSheet(database: ContentDatabase, id: string): Sheet | undefi
 /** A published sheet as UTF-8 JSON, which a route sends without decoding its eight texts. */
 export function findPublishedSheetJson(database: ContentDatabase, id: string): Buffer | undefined {
   return prepare<Buffer>(database, SELECT_PUBLISHED_JSON_BY_ID).pluck().get(id);
+}
+
+/** A `SheetBatch` as UTF-8 JSON. */
+export function readSheetBatchJson(database: ContentDatabase, ids: readonly string[]): Buffer {
+  const distinctIds = JSON.stringify([...new Set(ids)]);
+  return prepare(database, SELECT_BATCH_JSON).pluck().get(distinctIds) as Buffer;
 }
 
 export function findSheetStatus(database: ContentDatabase, id: string): SheetStatus | undefined {

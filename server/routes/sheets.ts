@@ -4,7 +4,7 @@ import { SHEET_ERROR_CODES } from '../../domain/api';
 import { idSchema } from '../../domain/content';
 import { LIMITS } from '../../domain/limits';
 import type { ContentDatabase } from '../db/database';
-import { findPublishedSheetJson, findSheetStatus } from '../db/sheets';
+import { findPublishedSheetJson, findSheetStatus, readSheetBatchJson } from '../db/sheets';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
 import { sendJson } from './json';
@@ -27,22 +27,6 @@ function getSheetJson(database: ContentDatabase, id: string): Buffer {
     : new HttpError(404, SHEET_ERROR_CODES.notFound, 'No published sheet has this id');
 }
 
-/** The JSON of a `SheetBatch`. */
-function buildBatchJson(database: ContentDatabase, ids: string[]): Buffer {
-  const items: Buffer[] = [];
-  const unavailableIds: string[] = [];
-  for (const id of new Set(ids)) {
-    const json = findPublishedSheetJson(database, id);
-    if (json) items.push(json);
-    else unavailableIds.push(id);
-  }
-  return Buffer.concat([
-    Buffer.from('{"items":['),
-    ...items.flatMap((json, index) => (index === 0 ? [json] : [Buffer.from(','), json])),
-    Buffer.from(`],"unavailableIds":${JSON.stringify(unavailableIds)}}`),
-  ]);
-}
-
 export async function sheetRoutes(
   app: FastifyInstance,
   { database }: { database: ContentDatabase },
@@ -54,7 +38,6 @@ export async function sheetRoutes(
 
   app.get('/sheet-batch', (request, reply) => {
     const { ids } = parseParameters(batchQuerySchema, request.query);
-    const json = readSnapshot(database, () => buildBatchJson(database, ids));
-    sendJson(reply, json);
+    sendJson(reply, readSheetBatchJson(database, ids));
   });
 }
