@@ -13,6 +13,8 @@ import { NearestIndex } from './nearestIndex';
 const ANY_AREA = 'any';
 /** Fewer sheets than this are filtered again for each request, which bounds the cache's size. */
 const MIN_CACHED_GROUP_SIZE = 32;
+/** The time of `findNearest` is quadratic in its `count`. Above this, a full sort is faster. */
+const MAX_NEAREST_COUNT = 2000;
 
 type PagedQuery = SheetListQuery & { offset: number; limit: number };
 
@@ -32,6 +34,7 @@ class OrderedGroup {
   /** Contains the first `count` sheets in the order of `sortSheets`. */
   selectFirst(count: number, origin: CityCentre | undefined): SheetSummary[] {
     if (count >= this.size || !hasCoordinates(origin)) return this.newestFirst.slice(0, count);
+    if (count > MAX_NEAREST_COUNT) return this.newestFirst;
     this.nearestIndex ??= new NearestIndex(this.newestFirst.filter(hasCoordinates));
     const nearest = this.nearestIndex.findNearest(origin, count);
     return [...nearest, ...this.unlocated.slice(0, Math.max(0, count - nearest.length))];

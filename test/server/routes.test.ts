@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import * as v from 'valibot';
 import { guideSchema, sheetListSchema } from '../../domain/api';
+import { replaceCityCentres } from '../../server/db/cities';
 import { saveBundle } from '../../server/db/saveBundle';
 import { setSheetStatus } from '../../server/db/saveSheets';
 import {
@@ -80,6 +81,21 @@ test.each([
   expect(items).toMatchObject([expected]);
 });
 
+test('a title with quotes, backslashes and characters of any byte length is listed unchanged', async () => {
+  const title = '"Été", \\n }] درس ትምህርቲ 𞤀';
+  const translations = { fr: buildTranslation({ title }) };
+  saveBundle(server.database, buildBundle({ sheets: [{ ...nationalSheet, translations }] }));
+  expect((await getJson('/sheets?needId=find-class&scope=national')).items).toMatchObject([
+    { title },
+  ]);
+});
+
+test('a sheet that was listed in one language is then listed in another', async () => {
+  await getJson('/sheets?needId=find-class&scope=national&lang=fr');
+  const { items } = await getJson('/sheets?needId=find-class&scope=national&lang=ar');
+  expect(items).toMatchObject([{ title: 'دروس الفرنسية' }]);
+});
+
 test('a distance from an estimated centre is marked', async () => {
   const { items } = await getJson('/sheets?city=01002&ignoreFilters=true');
   expect(items[0]).toMatchObject({ id: 'lyon', isDistanceEstimated: true });
@@ -89,6 +105,8 @@ test.each([
   ['/health', { status: 'ok' }],
   ['/sheets/national', nationalSheet],
   ['/pages/legal', page],
+  ['/sheet-batch?ids=national', { items: [nationalSheet], unavailableIds: [] }],
+  ['/sheet-batch?ids=123', { items: [], unavailableIds: ['123'] }],
   [
     '/sheet-batch?ids=national,draft,archived,unknown,national',
     { items: [nationalSheet], unavailableIds: ['draft', 'archived', 'unknown'] },
@@ -157,13 +175,14 @@ test.each(['/health', '/themes', '/sheets/archived', '/unknown'])(
   },
 );
 
-test('an answer is compressed for a client that accepts gzip', async () => {
-  const response = await server.app.inject({
-    url: '/sheets',
-    headers: { 'accept-encoding': 'gzip' },
-  });
-  expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(await getJson('/sheets'));
-});
+test.each(['/sheets', '/terms', '/guide?dept=69', '/city-table/0'])(
+  'GET %s gives the same JSON with and without gzip',
+  async url => {
+    const response = await server.app.inject({ url, headers: { 'accept-encoding': 'gzip' } });
+    expect(response.headers['content-encoding']).toBe('gzip');
+    expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(await getJson(url));
+  },
+);
 
 describe('GET /guide', () => {
   test('holds the national sheets, and the sheets and cities of the department', async () => {
@@ -213,6 +232,17 @@ describe('a running server', () => {
     const translations = { fr: buildTranslation({ title: 'Nouveau titre' }) };
     saveBundle(server.database, buildBundle({ sheets: [{ ...nationalSheet, translations }] }));
     expect((await getJson(url)).items.at(-1).title).toBe('Nouveau titre');
+  });
+
+  test('measures distances from a centre that was replaced', async () => {
+    replaceCityCentres(server.database, [{ inseeCode: '69123', lat: 46.75, lng: 4.85 }]);
+    expect((await getJson(url)).items[0]).toMatchObject({ id: 'lyon', distanceKm: 111 });
+  });
+
+  test('shows an imported term', async () => {
+    await getJson('/terms');
+    saveBundle(server.database, buildBundle({ terms: [buildTerm({ id: 'cpam' })] }));
+    expect(await getItemIds('/terms')).toEqual(['caf', 'cpam']);
   });
 
   test('drops a sheet that moved to another need', async () => {
