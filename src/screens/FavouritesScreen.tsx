@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import type { Language } from '../../domain/languages';
 import { buildListItem } from '../../domain/sheetList';
 import { EmptyState } from '../components/EmptyState';
@@ -76,13 +77,12 @@ export function FavouritesScreen(): ReactNode {
 
   return (
     <Screen hasBackButton={false}>
-      <FlatList
+      <FlashList
         testID="favourites-list"
         data={favourites.data}
         keyExtractor={favourite => favourite.sheetId}
-        initialNumToRender={5}
-        maxToRenderPerBatch={2}
-        windowSize={5}
+        // By default the list would keep its first row in place, and hide a new favourite above it.
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         refreshControl={renderRefreshControl(favourites)}
         renderItem={({ item }) => (
