@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@mhpdev',
-  '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
 ];
@@ -17,7 +16,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/{src,acceptance}/**/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: [
         '<rootDir>/test/support/failOnConsole.ts',
         '<rootDir>/test/support/setupApp.ts',

@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { Language } from '../../domain/languages';
 import { buildListItem } from '../../domain/sheetList';
 import { EmptyState } from '../components/EmptyState';
@@ -77,12 +76,13 @@ export function FavouritesScreen(): ReactNode {
 
   return (
     <Screen hasBackButton={false}>
-      <FlashList
+      <FlatList
         testID="favourites-list"
         data={favourites.data}
         keyExtractor={favourite => favourite.sheetId}
-        // By default the list would keep its first row in place, and hide a new favourite above it.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={5}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         ListHeaderComponent={header}
         refreshControl={renderRefreshControl(favourites)}
         renderItem={({ item }) => (

@@ -80,12 +80,9 @@ export class AppDriver {
     return this.getByTestId('sheet-body');
   }
 
-  /** From top to bottom, which is not the document's order in a list that recycles its rows. */
   async listSheetIds(): Promise<string[]> {
     const testIds = await this.getCards().evaluateAll(cards =>
-      cards
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map(card => card.dataset.testid),
+      cards.map(card => card.dataset.testid),
     );
     return testIds.map(testId => testId.slice(CARD_ID_PREFIX.length));
   }
