@@ -42,7 +42,7 @@ export class ListSerializer {
   private readonly fixedFieldsByLanguage = new Map<Language, Map<SheetSummary, ByteString>>();
 
   serializeList(
-    { sheets, ...otherFields }: SelectedList,
+    { sheets, counts, hidden, departmentName }: SelectedList,
     query: SheetListQuery,
     origin: CityCentre | undefined,
   ): Buffer {
@@ -51,6 +51,7 @@ export class ListSerializer {
       const fixedFields = getOrCreate(cache, sheet, () => encodeFixedFields(sheet, query.lang));
       return `{${fixedFields},${encodeQueryFields(sheet, query, origin)}}`;
     });
-    return Buffer.from(`{"items":[${items.join(',')}],${encodeFields(otherFields)}}`, 'latin1');
+    const otherFields = encodeFields({ counts, hidden, departmentName });
+    return Buffer.from(`{"items":[${items.join(',')}],${otherFields}}`, 'latin1');
   }
 }

@@ -69,17 +69,15 @@ export async function listRoutes(
   }
 
   app.get('/sheets', (request, reply) => {
-    const query = parseParameters(listQuerySchema, request.query);
+    const parameters = parseParameters(listQuerySchema, request.query);
     const json = readSnapshot(database, () => {
       const cache = getCache();
-      const city = getCity(cache, query.city);
-      const departmentName = resolveDepartmentName(database, query.dept);
-      const list = getIndex(cache, query).select({ ...query, city: city?.inseeCode }, city);
-      return cache.serializer.serializeList(
-        { ...list, departmentName: city?.departmentName ?? departmentName },
-        query,
-        city,
-      );
+      const city = getCity(cache, parameters.city);
+      const requestedDepartmentName = resolveDepartmentName(database, parameters.dept);
+      const departmentName = city?.departmentName ?? requestedDepartmentName;
+      const query = { ...parameters, city: city?.inseeCode };
+      const selection = getIndex(cache, query).select(query, city);
+      return cache.serializer.serializeList({ ...selection, departmentName }, query, city);
     });
     sendJson(reply, json);
   });

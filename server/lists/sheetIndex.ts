@@ -31,8 +31,8 @@ class OrderedGroup {
     this.unlocated = newestFirst.filter(sheet => !hasCoordinates(sheet));
   }
 
-  /** Contains the first `count` sheets in the order of `sortSheets`. */
-  selectFirst(count: number, origin: CityCentre | undefined): SheetSummary[] {
+  /** An unordered superset of the `count` sheets that `sortSheets` would put first. */
+  selectCandidates(count: number, origin: CityCentre | undefined): SheetSummary[] {
     if (count >= this.size || !hasCoordinates(origin)) return this.newestFirst.slice(0, count);
     if (count > MAX_NEAREST_COUNT) return this.newestFirst;
     this.nearestIndex ??= new NearestIndex(this.newestFirst.filter(hasCoordinates));
@@ -89,8 +89,9 @@ export class SheetIndex {
       const isRequested = (query.scope ?? scope) === scope;
       if (!isRequested || query.offset >= counts[scope]) continue;
       let candidates: SheetSummary[] = [];
-      for (const group of groups)
-        candidates = candidates.concat(group.selectFirst(pageEnd, origin));
+      for (const group of groups) {
+        candidates = candidates.concat(group.selectCandidates(pageEnd, origin));
+      }
       sheets.push(...sortSheets(candidates, origin).slice(query.offset, pageEnd));
     }
     return { sheets, counts, hidden: this.sheetCount - sumCounts(counts) };

@@ -8,7 +8,7 @@ import { findCity, iterateCities, listLocatedCities } from '../db/cities';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { readSnapshot } from '../db/sqlite';
 import { HttpError } from '../errors';
-import { compressJson, PRECOMPRESSED_ROUTE, sendJson } from './json';
+import { compressJson, sendCompressedJson } from './json';
 import { integerParameterSchema, parseParameters } from './parameters';
 
 const searchQuerySchema = v.object({
@@ -45,7 +45,7 @@ export async function cityRoutes(
     return city;
   });
 
-  app.get('/city-table/:part', PRECOMPRESSED_ROUTE, (request, reply) => {
-    sendJson(reply, getTable()[parseParameters(tableParamsSchema, request.params).part]);
+  app.get('/city-table/:part', (request, reply) => {
+    sendCompressedJson(reply, getTable()[parseParameters(tableParamsSchema, request.params).part]);
   });
 }

@@ -4,7 +4,7 @@ import { idSchema, pageSchema } from '../../domain/content';
 import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { findPage, listNeeds, listTerms, listThemes } from '../db/records';
 import { HttpError } from '../errors';
-import { compressJson, PRECOMPRESSED_ROUTE, sendJson } from './json';
+import { compressJson, sendCompressedJson } from './json';
 import { parseParameters } from './parameters';
 
 const needsQuerySchema = v.object({ themeId: v.optional(idSchema) });
@@ -26,7 +26,7 @@ export async function contentRoutes(
     return { items: getNeeds().filter(need => !themeId || need.themeId === themeId) };
   });
 
-  app.get('/terms', PRECOMPRESSED_ROUTE, (_request, reply) => sendJson(reply, getTerms()));
+  app.get('/terms', (_request, reply) => sendCompressedJson(reply, getTerms()));
 
   app.get<{ Params: { slug: string } }>('/pages/:slug', ({ params: { slug } }) => {
     const page = v.is(pageSchema.entries.slug, slug) ? findPage(database, slug) : undefined;

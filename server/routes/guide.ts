@@ -9,7 +9,7 @@ import { cacheByContentVersion, type ContentDatabase } from '../db/database';
 import { countSheetsByNeed } from '../db/publishedSheets';
 import { listNeeds, listPages, listTerms, listThemes } from '../db/records';
 import { readSnapshot } from '../db/sqlite';
-import { compressJson, PRECOMPRESSED_ROUTE, sendJson } from './json';
+import { type CompressedJson, compressJson, sendCompressedJson } from './json';
 import { parseParameters, resolveDepartmentName } from './parameters';
 
 const guideQuerySchema = v.object({ dept: v.optional(departmentCodeSchema) });
@@ -21,7 +21,7 @@ export async function guideRoutes(
   const getSheetCountByNeed = cacheByContentVersion(database, () => countSheetsByNeed(database));
   const getJsonByDepartment = cacheByContentVersion(
     database,
-    () => new Map<string | undefined, Buffer>(),
+    () => new Map<string | undefined, CompressedJson>(),
   );
 
   function buildGuide(dept: string | undefined): Guide {
@@ -40,11 +40,11 @@ export async function guideRoutes(
     };
   }
 
-  app.get('/guide', PRECOMPRESSED_ROUTE, (request, reply) => {
+  app.get('/guide', (request, reply) => {
     const { dept } = parseParameters(guideQuerySchema, request.query);
     const json = readSnapshot(database, () =>
       getOrCreate(getJsonByDepartment(), dept, () => compressJson(buildGuide(dept))),
     );
-    sendJson(reply, json);
+    sendCompressedJson(reply, json);
   });
 }

@@ -1,20 +1,24 @@
-import { gzipSync } from 'node:zlib';
-import type { FastifyReply, RouteShorthandOptions } from 'fastify';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
+import type { FastifyReply } from 'fastify';
 
-/**
- * Required on a route that sends the result of `compressJson`. A payload of any size then goes out
- * as it is, or decompressed when the client does not accept gzip.
- */
-export const PRECOMPRESSED_ROUTE: RouteShorthandOptions = {
-  compress: { threshold: 0, syncThreshold: Infinity, inflateIfDeflated: true },
-};
-
-/** For a large response that is cached, so that it is serialized and compressed only once. */
-export function compressJson(value: object): Buffer {
-  return gzipSync(JSON.stringify(value));
+export interface CompressedJson {
+  gzip: Buffer;
 }
 
-/** Sends UTF-8 JSON, or the result of `compressJson`. */
+/** For a large response that is cached, so that it is serialized and compressed only once. */
+export function compressJson(value: object): CompressedJson {
+  return { gzip: gzipSync(JSON.stringify(value)) };
+}
+
+/** Sends JSON that is already serialized as UTF-8. */
 export function sendJson(reply: FastifyReply, json: Buffer): void {
   reply.type('application/json; charset=utf-8').send(json);
+}
+
+export function sendCompressedJson(reply: FastifyReply, { gzip }: CompressedJson): void {
+  const acceptsGzip = negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip']) !== null;
+  reply.header('vary', 'accept-encoding');
+  if (acceptsGzip) reply.header('content-encoding', 'gzip');
+  sendJson(reply, acceptsGzip ? gzip : gunzipSync(gzip));
 }

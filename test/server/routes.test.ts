@@ -96,6 +96,11 @@ test('a sheet that was listed in one language is then listed in another', async 
   expect(items).toMatchObject([{ title: 'دروس الفرنسية' }]);
 });
 
+test('with a former city code, a sheet of today’s city fails no filter', async () => {
+  const { items } = await getJson('/sheets?city=74011&ignoreFilters=true');
+  expect(items.find(({ id }) => id === 'annecy').failedFilters).toEqual([]);
+});
+
 test('a distance from an estimated centre is marked', async () => {
   const { items } = await getJson('/sheets?city=01002&ignoreFilters=true');
   expect(items[0]).toMatchObject({ id: 'lyon', isDistanceEstimated: true });
@@ -183,6 +188,13 @@ test.each(['/sheets', '/terms', '/guide?dept=69', '/city-table/0'])(
     expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(await getJson(url));
   },
 );
+
+test.each(['gzip', 'identity'])('HEAD /guide gives the length of the %s body', async encoding => {
+  const request = { url: '/guide?dept=69', headers: { 'accept-encoding': encoding } };
+  const { headers } = await server.app.inject({ ...request, method: 'HEAD' });
+  const { rawPayload } = await server.app.inject(request);
+  expect(Number(headers['content-length'])).toBe(rawPayload.length);
+});
 
 describe('GET /guide', () => {
   test('holds the national sheets, and the sheets and cities of the department', async () => {
