@@ -48,9 +48,10 @@ export function shortenPassage(passage: Passage): Passage {
   const end = nextSpace === -1 ? text.length : nextSpace;
 
   const opening = start > 0 ? ELLIPSIS : '';
+  const closing = end < text.length && text[end - 1] !== '.' ? ELLIPSIS : '';
   const shift = opening.length - start;
   return {
-    text: opening + text.slice(start, end) + (end < text.length ? ELLIPSIS : ''),
+    text: opening + text.slice(start, end) + closing,
     lang,
     matches: matches
       .filter(match => match.end <= end)

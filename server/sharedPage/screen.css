@@ -129,6 +129,7 @@ td {
   border-radius: 24px;
   background: var(--card);
   cursor: pointer;
+  -webkit-tap-highlight-color: transparent;
 }
 .languages summary::-webkit-details-marker {
   display: none;
