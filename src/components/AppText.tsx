@@ -19,6 +19,8 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentred?: boolean;
+  /** Aligns the lines with the end of the text's own direction. */
+  isEndAligned?: boolean;
   headingLevel?: 1 | 2 | 3;
 }
 
@@ -45,6 +47,11 @@ function getLanguageProps(lang: Language): { attributes: object; style: TextStyl
   };
 }
 
+function getEndAlignment(lang: Language): TextStyle {
+  // On phones, `right` means the end. In a browser it is a physical side.
+  return { textAlign: Platform.OS === 'web' && getDirection(lang) === 'rtl' ? 'left' : 'right' };
+}
+
 /** A paragraph in the font and direction of its own language, which may not be the interface's. */
 export function AppText({
   lang,
@@ -52,6 +59,7 @@ export function AppText({
   color = 'ink',
   isBold = false,
   isCentred = false,
+  isEndAligned = false,
   headingLevel,
   style,
   children,
@@ -72,6 +80,7 @@ export function AppText({
         languageProps.style,
         { color: colors[color], minWidth: 0 },
         isCentred && { textAlign: 'center' },
+        isEndAligned && getEndAlignment(language),
         style,
       ]}
     >

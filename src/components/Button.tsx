@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { createStyles, useColors } from './appearance';
+import { createStyles, useColors, useIsLargeText } from './appearance';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { LucideIcon } from './icons';
@@ -31,10 +31,12 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  // Large text needs the whole width, so the icon stays only where it shows a state.
+  const showsIcon = !useIsLargeText() || props.role === 'checkbox';
   const color = LABEL_COLORS[variant];
   return (
     <Touchable {...props} style={[styles.button, styles[variant], style]}>
-      {icon && <Icon icon={icon} size={22} color={colors[color]} />}
+      {icon && showsIcon && <Icon icon={icon} size={22} color={colors[color]} />}
       <AppText isBold isCentred color={color} style={layout.shrink}>
         {label}
       </AppText>

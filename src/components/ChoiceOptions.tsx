@@ -7,6 +7,7 @@ import {
   FRENCH_LEVELS,
   type FrenchLevel,
 } from '../../domain/content';
+import { useIsLargeText } from './appearance';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import {
@@ -61,6 +62,7 @@ function ChoiceOptions<Value extends string>({
   onSelect,
   isCompact,
 }: ChoiceOptionsProps<Value>): ReactNode {
+  const labelVariant = useIsLargeText() ? 'label' : 'body';
   return (
     <View role="radiogroup" aria-label={groupLabel} style={isCompact ? layout.wrap : layout.stack}>
       {choices.map(({ value, icon, label, hint }) => {
@@ -68,7 +70,7 @@ function ChoiceOptions<Value extends string>({
         if (isCompact) return <Chip key={value} label={label} {...props} />;
         return (
           <ListRow key={value} {...props}>
-            <AppText variant="body" isBold>
+            <AppText variant={labelVariant} isBold>
               {label}
             </AppText>
             {hint !== undefined && <AppText color="mutedInk">{hint}</AppText>}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { createStyles, useInterfaceLanguage } from './appearance';
+import { createStyles, useInterfaceLanguage, useIsLargeText } from './appearance';
 import { AppText } from './AppText';
 import { DirectionBox } from './DirectionBox';
 import { IconButton } from './IconButton';
@@ -23,6 +23,7 @@ export function Dialog({ title, isTall = false, onClose, children }: DialogProps
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useInterfaceLanguage();
+  const titleVariant = useIsLargeText() ? 'label' : 'heading';
   return (
     <Modal
       transparent
@@ -39,7 +40,7 @@ export function Dialog({ title, isTall = false, onClose, children }: DialogProps
             <SafeAreaView edges={['top']} style={styles.topGap} />
             <SafeAreaView edges={['bottom']} style={[styles.panel, isTall && layout.grow]}>
               <View style={[layout.row, styles.header]}>
-                <AppText variant="heading" isBold headingLevel={2} style={layout.fill}>
+                <AppText variant={titleVariant} isBold headingLevel={2} style={layout.fill}>
                   {title}
                 </AppText>
                 <IconButton icon={X} label={t('action.close')} onPress={onClose} />

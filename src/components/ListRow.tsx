@@ -29,9 +29,10 @@ export function ListRow({
   const { tint, ink } = useThemeColors(themeId);
   // Large text needs the whole width, so the decorative icons are hidden.
   const showsIcons = !useIsLargeText();
+  const isChoice = isSelected !== undefined;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isChoice ? 'radio' : 'button'}
       aria-checked={isSelected}
       {...props}
       style={[cardStyles.card, layout.row, styles.row, isSelected && cardStyles.selected]}
@@ -42,9 +43,8 @@ export function ListRow({
         </View>
       )}
       <View style={layout.fill}>{children}</View>
-      {(showsIcons || isSelected) && (
-        <Icon icon={isSelected ? Check : ChevronRight} size={20} color={colors.mutedInk} />
-      )}
+      {isSelected && <Icon icon={Check} size={20} color={colors.mutedInk} />}
+      {showsIcons && !isChoice && <Icon icon={ChevronRight} size={20} color={colors.mutedInk} />}
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Language } from '../../domain/languages';
-import { createStyles, useColors, useInterfaceLanguage } from './appearance';
+import { createStyles, useColors, useInterfaceLanguage, useIsLargeText } from './appearance';
 import { AppText } from './AppText';
 import { DirectionBox } from './DirectionBox';
 import { Icon } from './Icon';
@@ -29,11 +29,12 @@ export function Notice({
   const styles = useStyles();
   const colors = useColors();
   const interfaceLanguage = useInterfaceLanguage();
+  const isLargeText = useIsLargeText();
   const color = isQuiet ? 'mutedInk' : 'warning';
   const variant = isQuiet ? 'caption' : 'label';
   return (
     <DirectionBox lang={lang ?? interfaceLanguage} style={[layout.row, !isQuiet && styles.banner]}>
-      <Icon icon={icon} size={isQuiet ? 16 : 20} color={colors[color]} />
+      {!isLargeText && <Icon icon={icon} size={isQuiet ? 16 : 20} color={colors[color]} />}
       <View style={layout.fill}>
         <AppText lang={lang} variant={variant} color={color}>
           {text}

@@ -1,15 +1,16 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { getDirectionMark } from '../../domain/bidi';
 import { getDirection } from '../../domain/languages';
 import { LIMITS } from '../../domain/limits';
-import { createStyles, useColors, useInterfaceLanguage } from './appearance';
+import { createStyles, useColors, useInterfaceLanguage, useIsLargeText } from './appearance';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Search, X } from './icons';
 import { layout } from './layout';
-import { getFontFamily, RADIUS, SPACE, TEXT_VARIANTS } from './tokens';
+import { getFontFamily, getMaxFontScale, RADIUS, SPACE, TEXT_VARIANTS } from './tokens';
 import { Touchable } from './Touchable';
 
 interface SearchFieldProps extends TextInputProps {
@@ -19,11 +20,13 @@ interface SearchFieldProps extends TextInputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ label, placeholder, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const language = useInterfaceLanguage();
+  // A placeholder cannot wrap, so large text would be cut off.
+  const showsPlaceholder = !useIsLargeText() && placeholder !== undefined;
   // Unlike in Text, `left` and `right` are physical sides in TextInput.
   const textAlign = getDirection(language) === 'rtl' ? 'right' : 'left';
   return (
@@ -35,6 +38,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={LIMITS.maxQueryLength}
+        maxFontSizeMultiplier={getMaxFontScale('body')}
+        placeholder={showsPlaceholder ? placeholder + getDirectionMark(language) : undefined}
         placeholderTextColor={colors.mutedInk}
         {...inputProps}
         style={[styles.input, { fontFamily: getFontFamily(language), textAlign }]}
@@ -55,15 +60,16 @@ export function SearchFieldButton({ onPress }: { onPress: () => void }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const text = t(useIsLargeText() ? 'tabs.search' : 'search.placeholder');
   return (
     <Touchable
-      aria-label={`${t('search.fieldLabel')}, ${t('search.placeholder')}`}
+      aria-label={`${t('search.fieldLabel')}, ${text}`}
       onPress={onPress}
       style={[layout.row, styles.field]}
     >
       <Icon icon={Search} color={colors.mutedInk} />
       <AppText variant="body" color="mutedInk" style={layout.fill}>
-        {t('search.placeholder')}
+        {text}
       </AppText>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SearchItem } from '../../domain/api';
+import { useIsRightToLeft } from './appearance';
 import { AppText } from './AppText';
 import { Card, useCardStyles } from './Card';
 import { FrenchAside } from './FrenchAside';
@@ -33,6 +34,7 @@ function formatDistance(t: TFunction, km: number, isEstimated = false): string {
 
 function SheetDetails({ sheet }: Pick<SheetCardProps, 'sheet'>): ReactNode {
   const { t } = useTranslation();
+  const isRightToLeft = useIsRightToLeft();
   const { type, organiser, areaName, distanceKm, isDistanceEstimated, failedFilters } = sheet;
   const origin = [organiser, areaName].filter(Boolean).join(' · ');
   return (
@@ -44,7 +46,13 @@ function SheetDetails({ sheet }: Pick<SheetCardProps, 'sheet'>): ReactNode {
         </AppText>
       )}
       {origin !== '' && (
-        <AppText lang="fr" variant="caption" color="mutedInk" style={layout.shrink}>
+        <AppText
+          lang="fr"
+          variant="caption"
+          color="mutedInk"
+          isEndAligned={isRightToLeft}
+          style={layout.shrink}
+        >
           {origin}
         </AppText>
       )}

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { DirectionBox } from './DirectionBox';
 import { Grid } from './Grid';
 import { Icon } from './Icon';
+import { layout } from './layout';
 import { getThemeIcon } from './themeIcons';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './Touchable';
@@ -32,7 +33,7 @@ function ThemeTile({
       onPress={() => onSelect(theme.id)}
       style={[styles.tile, { backgroundColor: tint }]}
     >
-      <DirectionBox lang={name.lang} style={styles.iconRow}>
+      <DirectionBox lang={name.lang} style={[styles.iconRow, !showsFrench && layout.grow]}>
         <Icon icon={getThemeIcon(theme.icon)} size={30} color={ink} />
       </DirectionBox>
       <AppText lang={name.lang} isBold>
@@ -59,5 +60,5 @@ export function ThemeGrid({ themes, ...options }: TileOptions & { themes: Theme[
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minHeight: 108, padding: SPACE.md, borderRadius: RADIUS.card },
-  iconRow: { flexGrow: 1, flexDirection: 'row', paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  iconRow: { flexDirection: 'row', paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
 });

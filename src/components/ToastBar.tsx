@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../utils/useAnnouncement';
-import { createStyles, useColors } from './appearance';
+import { createStyles, useColors, useIsLargeText } from './appearance';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { X } from './icons';
@@ -20,6 +20,7 @@ export function ToastBar({ message, onUndo, onDismiss }: ToastBarProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
 
   function undoAndDismiss(): void {
@@ -30,12 +31,12 @@ export function ToastBar({ message, onUndo, onDismiss }: ToastBarProps): ReactNo
   return (
     <View role="alert" style={[layout.row, styles.bar]}>
       <View style={[layout.fill, layout.spread]}>
-        <AppText color="paper" style={layout.shrink}>
+        <AppText color="paper" style={[isLargeText ? layout.shrink : layout.fill, styles.message]}>
           {message}
         </AppText>
         {onUndo && (
           <Touchable onPress={undoAndDismiss} style={styles.undo}>
-            <AppText color="primaryTint" isBold>
+            <AppText color="primaryTint" isBold style={styles.undoLabel}>
               {t('action.undo')}
             </AppText>
           </Touchable>
@@ -54,5 +55,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.ink,
   },
-  undo: { justifyContent: 'center' },
+  message: { paddingVertical: SPACE.sm },
+  undo: { justifyContent: 'center', marginStart: 'auto' },
+  undoLabel: { textDecorationLine: 'underline' },
 }));

@@ -8,12 +8,14 @@ import { Touchable } from './Touchable';
 
 interface ToggleProps {
   label: string;
+  /** Keeps a label that wraps next to the switch. */
+  isLabelEndAligned?: boolean;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** A labelled switch. It is drawn here because the system's mirrors only after a restart. */
-export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
+export function Toggle({ label, isLabelEndAligned, isOn, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -23,7 +25,9 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
       onPress={() => onChange(!isOn)}
       style={[layout.row, styles.toggle]}
     >
-      <AppText style={layout.shrink}>{label}</AppText>
+      <AppText isEndAligned={isLabelEndAligned} style={layout.shrink}>
+        {label}
+      </AppText>
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <View style={styles.thumb} />
       </View>

@@ -1,17 +1,23 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { Language } from '../../domain/languages';
+import { getDirection, type Language } from '../../domain/languages';
 import { COLORS, getThemeColors, type ThemeColors } from '../../domain/palette';
 import { type Colors, DARK_COLORS } from './tokens';
 
 /** Below this width, in points at the default text size, two tiles no longer fit side by side. */
 const MIN_TWO_COLUMN_WIDTH = 280;
+/** Below this width, in the same unit, bars leave out their optional parts. */
+const MIN_FULL_BAR_WIDTH = 360;
 
 export const InterfaceLanguageContext = createContext<Language>('fr');
 export const DarkModeContext = createContext(false);
 
 export function useInterfaceLanguage(): Language {
   return useContext(InterfaceLanguageContext);
+}
+
+export function useIsRightToLeft(): boolean {
+  return getDirection(useInterfaceLanguage()) === 'rtl';
 }
 
 export function useIsDarkMode(): boolean {
@@ -28,10 +34,19 @@ export function useThemeColors(themeId: string | undefined): ThemeColors {
   return useIsDarkMode() ? { tint: `${ink}66`, ink: tint } : { tint, ink };
 }
 
+function useScaledWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
 /** True when the system's text size leaves room for one column only. */
 export function useIsLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  return useScaledWidth() < MIN_TWO_COLUMN_WIDTH;
+}
+
+/** True on a small phone, or with text a little larger than the default. */
+export function useIsNarrow(): boolean {
+  return useScaledWidth() < MIN_FULL_BAR_WIDTH;
 }
 
 /** Builds a style sheet for each colour scheme and returns the hook that selects between them. */

@@ -14,6 +14,7 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
   },
   stack: { gap: SPACE.sm },
   content: { padding: SPACE.lg, gap: SPACE.md },

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { collectField, localize } from '../../domain/localize';
+import { useIsLargeText } from '../components/appearance';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { Grid } from '../components/Grid';
 import { IconButton } from '../components/IconButton';
 import { ClipboardList, Printer, Send, X } from '../components/icons';
 import { layout } from '../components/layout';
-import { QrCode } from '../components/QrCode';
+import { ScanPrompt } from '../components/ScanPrompt';
 import { SheetCard } from '../components/SheetCard';
-import { TranslatedTitle } from '../components/TitleBlock';
 import { useAudience } from '../store/audience';
 import { type Handout, useHandout } from '../store/handout';
 import { useSheetSharing } from '../store/sharing';
@@ -51,9 +50,8 @@ function HandoutContent({ handout, onOpenSheet }: HandoutContentProps): ReactNod
 
   return (
     <>
-      <TranslatedTitle stringKey="handout.scan" lang={language} />
-      <QrCode link={link} />
-      <Grid>
+      <ScanPrompt link={link} lang={language} />
+      <View style={layout.wrap}>
         <Button icon={Send} label={t('handout.send')} onPress={sendMessage} style={layout.grow} />
         <Button
           variant="outlined"
@@ -62,7 +60,7 @@ function HandoutContent({ handout, onOpenSheet }: HandoutContentProps): ReactNod
           onPress={openPrintPage}
           style={layout.grow}
         />
-      </Grid>
+      </View>
       {entries.map(({ item, titles, organiser, isUnavailable }) => {
         const { text: title, lang } = localize(titles, language);
         return (
@@ -89,8 +87,10 @@ function HandoutContent({ handout, onOpenSheet }: HandoutContentProps): ReactNod
 export function HandoutScreen({ navigation }: ScreenProps<'Handout'>): ReactNode {
   const { t } = useTranslation();
   const handout = useHandout();
+  const isLargeText = useIsLargeText();
+  const nextPersonButton = handout && <NextPersonButton undoScreen="Handout" />;
   return (
-    <Screen actions={handout && <NextPersonButton undoScreen="Handout" />}>
+    <Screen actions={!isLargeText && nextPersonButton}>
       <ScrollView contentContainerStyle={layout.content}>
         {handout && handout.items.length > 0 ? (
           <HandoutContent
@@ -105,6 +105,7 @@ export function HandoutScreen({ navigation }: ScreenProps<'Handout'>): ReactNode
             isScreenTitle
           />
         )}
+        {isLargeText && nextPersonButton}
       </ScrollView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { AgeOptions, LevelOptions } from '../components/ChoiceOptions';
@@ -9,6 +9,7 @@ import { ChevronDown, HeartHandshake, MapPin, ShieldCheck } from '../components/
 import { LanguageOptions } from '../components/LanguageOptions';
 import { layout } from '../components/layout';
 import { Notice } from '../components/Notice';
+import { SPACE } from '../components/tokens';
 import { useStartMeeting } from '../store/meeting';
 import { useProfile } from '../store/profile';
 import type { Audience } from '../utils/audience';
@@ -56,7 +57,7 @@ export function HelpSomeoneScreen(): ReactNode {
           value={person.language}
           onSelect={language => updatePerson({ language })}
         />
-        <View style={layout.spread}>
+        <View style={[layout.spread, styles.cityRow]}>
           <GroupHeading>{t('field.city')}</GroupHeading>
           <Chip
             icon={MapPin}
@@ -88,3 +89,5 @@ export function HelpSomeoneScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cityRow: { marginTop: SPACE.sm } });

@@ -50,6 +50,9 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
   const hasFilters = Boolean(audience.cityCode ?? audience.ageBracket ?? audience.frenchLevel);
   const hiddenCount = results.data?.hiddenCount ?? 0;
   const isEmpty = results.data?.groups.length === 0;
+  const offersNational = isEmpty && mode !== 'national';
+  const hiddenMessage =
+    hiddenCount > 0 ? t('results.hiddenCount', { count: hiddenCount }) : undefined;
 
   const header = (
     <>
@@ -69,8 +72,8 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
           </ListRow>
         )}
         <ContentStatus content={results} isEmpty={isEmpty && mode === 'national'} />
-        {isEmpty && mode !== 'national' && (
-          <EmptyState icon={MapPin} title={t('results.empty')}>
+        {offersNational && (
+          <EmptyState icon={MapPin} title={t('results.empty')} hint={hiddenMessage}>
             <Button label={t('results.showNational')} onPress={() => setMode('national')} />
           </EmptyState>
         )}
@@ -80,8 +83,8 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
 
   const footer = (
     <View style={layout.listItem}>
-      {hiddenCount > 0 && (
-        <AppText color="mutedInk">{t('results.hiddenCount', { count: hiddenCount })}</AppText>
+      {hiddenMessage !== undefined && !offersNational && (
+        <AppText color="mutedInk">{hiddenMessage}</AppText>
       )}
       {hasFilters && (
         <Toggle

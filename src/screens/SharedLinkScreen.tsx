@@ -15,6 +15,7 @@ import { useProfile } from '../store/profile';
 import { useSheets } from '../store/sheets';
 import { MeetingFrame } from './navigation/MeetingFrame';
 import { resetToHome, type RootScreenProps } from './navigation/routes';
+import { CloseScreenButton } from './shared/CloseScreenButton';
 import { ContentStatus, RefreshButton, renderRefreshControl } from './shared/loadStatus';
 import { Screen } from './shared/Screen';
 import { SheetView } from './sheet/SheetView';
@@ -38,7 +39,7 @@ function SharedSheets({ sheetIds, language, onOpenSheet }: SharedSheetsProps): R
         {sheets.map((sheet, index) => {
           if (sheet === undefined) return null;
           if (sheet === null) {
-            const text = t('sheet.unavailableHint', { lng: language });
+            const text = t('sheet.unavailableInLink', { lng: language });
             return <Notice key={sheetIds[index]} icon={ArchiveX} lang={language} text={text} />;
           }
           const item = buildListItem(summarizeSheet(sheet, null), language, undefined);
@@ -63,7 +64,11 @@ function InvalidLink(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState icon={TriangleAlert} title={t('sharedPage.invalidLink')} isScreenTitle />
+      <ScrollView contentContainerStyle={layout.content}>
+        <EmptyState icon={TriangleAlert} title={t('sharedPage.invalidLink')} isScreenTitle>
+          <CloseScreenButton />
+        </EmptyState>
+      </ScrollView>
     </Screen>
   );
 }

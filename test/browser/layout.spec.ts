@@ -22,6 +22,7 @@ test('the layout inspection reports each kind of fault', async ({ page }) => {
     <p style="width: 20px; overflow: hidden">truncated</p>
     <p style="height: 4px; overflow: hidden">cropped</p>
     <p style="width: 20px">overflowing</p>
+    <p style="width: 30px; overflow-wrap: break-word">unhyphenated</p>
     <button style="width: 48px; height: 40px">OK</button>`);
 
   expect(await listLayoutFaults(page)).toEqual([
@@ -29,6 +30,7 @@ test('the layout inspection reports each kind of fault', async ({ page }) => {
     '<p> "truncated" is clipped or scrolls sideways',
     '<p> "cropped" is clipped vertically',
     '<p> "overflowing" has text outside its box',
+    '<p> "unhyphenated" splits a word over two lines',
     '<button> "OK" is a target of 48x40',
   ]);
 });

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../../../domain/palette';
-import { useIsLargeText } from '../../components/appearance';
+import { useIsLargeText, useIsNarrow } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -17,9 +17,6 @@ import { type Meeting, useEndMeeting } from '../../store/meeting';
 import { AudienceDialog } from '../shared/AudienceDialog';
 import { resetToHome } from './routes';
 
-/** In points at the default text size. A narrower bar shows only the hand-out's count. */
-const MIN_WIDTH_FOR_HANDOUT_LABEL = 360;
-
 interface MeetingBarProps {
   onOpenHandout: () => void;
   meeting: Meeting;
@@ -30,7 +27,7 @@ export function MeetingBar({ meeting, onOpenHandout }: MeetingBarProps): ReactNo
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const updateAudience = useUpdateAudience();
   const endMeeting = useEndMeeting();
@@ -39,7 +36,6 @@ export function MeetingBar({ meeting, onOpenHandout }: MeetingBarProps): ReactNo
   const languageName = t(`language.${meeting.language}`);
   const summary = [languageName, meeting.cityName].filter(Boolean).join(' · ');
   const handoutLabel = `${t('handout.title')} · ${meeting.handout.length}`;
-  const hasRoomForLabel = width / fontScale >= MIN_WIDTH_FOR_HANDOUT_LABEL;
 
   function endAndGoHome(): void {
     endMeeting();
@@ -63,7 +59,7 @@ export function MeetingBar({ meeting, onOpenHandout }: MeetingBarProps): ReactNo
         <View style={[layout.row, styles.handout]}>
           <Icon icon={ClipboardList} size={18} color={COLORS.ink} />
           <AppText variant="caption" isBold style={styles.handoutLabel}>
-            {hasRoomForLabel ? handoutLabel : meeting.handout.length}
+            {isNarrow ? meeting.handout.length : handoutLabel}
           </AppText>
         </View>
       </Touchable>
@@ -97,7 +93,7 @@ const styles = StyleSheet.create({
   handout: {
     marginStart: SPACE.xs,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    minHeight: 40,
     borderRadius: RADIUS.pill,
     backgroundColor: COLORS.accent,
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { getDepartmentCode } from '../../../domain/cityCodes';
 import type { CityPoint } from '../../../domain/cityTable';
+import { useIsRightToLeft } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Info, LocateFixed, MapPin, ShieldCheck, WifiOff } from '../../components/icons';
@@ -24,15 +25,16 @@ interface CityRowProps extends CityPickerProps {
 
 function CityRow({ city, onSelect }: CityRowProps): ReactNode {
   const departmentCode = getDepartmentCode(city.inseeCode);
+  const isRightToLeft = useIsRightToLeft();
   return (
     <ListRow
       icon={MapPin}
       onPress={() => onSelect({ cityCode: city.inseeCode, cityName: city.name })}
     >
-      <AppText lang="fr" variant="body" isBold>
+      <AppText lang="fr" variant="body" isBold isEndAligned={isRightToLeft}>
         {city.name}
       </AppText>
-      <AppText lang="fr" variant="caption" color="mutedInk">
+      <AppText lang="fr" variant="caption" color="mutedInk" isEndAligned={isRightToLeft}>
         {city.departmentName ? `${city.departmentName} (${departmentCode})` : departmentCode}
       </AppText>
     </ListRow>

@@ -7,16 +7,8 @@ import { useColors } from '../../components/appearance';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
-import {
-  CircleStop,
-  Printer,
-  QrCode as QrCodeIcon,
-  Share2,
-  Star,
-  Volume2,
-} from '../../components/icons';
-import { QrCode } from '../../components/QrCode';
-import { TranslatedTitle } from '../../components/TitleBlock';
+import { CircleStop, Printer, QrCode, Share2, Star, Volume2 } from '../../components/icons';
+import { ScanPrompt } from '../../components/ScanPrompt';
 import type { FavouriteToggle } from '../../store/favourites';
 import { useSheetSharing } from '../../store/sharing';
 import { buildSheetMessage } from '../../utils/shareMessages';
@@ -55,11 +47,7 @@ export function SheetActions({
         label={t(favourite.isFavourite ? 'favourites.remove' : 'favourites.add')}
         onPress={favourite.toggleFavourite}
       />
-      <IconButton
-        icon={QrCodeIcon}
-        label={t('sheet.qrCode')}
-        onPress={() => setShowsQrCode(true)}
-      />
+      <IconButton icon={QrCode} label={t('sheet.qrCode')} onPress={() => setShowsQrCode(true)} />
       <IconButton
         icon={Share2}
         label={t('sheet.share')}
@@ -67,8 +55,7 @@ export function SheetActions({
       />
       {showsQrCode && (
         <Dialog title={t('sheet.qrCode')} onClose={() => setShowsQrCode(false)}>
-          <TranslatedTitle stringKey="handout.scan" lang={language} />
-          <QrCode link={link} />
+          <ScanPrompt link={link} lang={language} />
           <Button
             variant="outlined"
             icon={Printer}

@@ -1,8 +1,8 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { type Language, NATIVE_LANGUAGE_NAMES } from '../../../domain/languages';
-import { createStyles, useIsLargeText } from '../../components/appearance';
+import { createStyles, useIsLargeText, useIsNarrow } from '../../components/appearance';
 import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { ChevronDown, Languages } from '../../components/icons';
@@ -10,6 +10,9 @@ import { LanguageOptions } from '../../components/LanguageOptions';
 import { layout } from '../../components/layout';
 import { Toggle } from '../../components/Toggle';
 import { SPACE } from '../../components/tokens';
+
+/** Fits the switch and its label's longest word. With less room, they move to their own line. */
+const MIN_TOGGLE_WIDTH = 164;
 
 interface SheetToolbarProps {
   ref: Ref<View>;
@@ -29,6 +32,8 @@ export function SheetToolbar({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const toggleWidth = MIN_TOGGLE_WIDTH * useWindowDimensions().fontScale;
   const [isChoosing, setIsChoosing] = useState(false);
 
   function selectLanguage(selectedLanguage: Language): void {
@@ -40,16 +45,17 @@ export function SheetToolbar({
     <View ref={ref} style={[layout.spread, styles.toolbar]}>
       <Chip
         icon={Languages}
-        trailingIcon={ChevronDown}
+        trailingIcon={isNarrow ? undefined : ChevronDown}
         label={NATIVE_LANGUAGE_NAMES[language]}
         lang={language}
         aria-label={`${t('sheet.language')}, ${NATIVE_LANGUAGE_NAMES[language]}`}
         onPress={() => setIsChoosing(true)}
       />
       {language !== 'fr' && (
-        <View style={isLargeText ? styles.fullWidth : styles.toggle}>
+        <View style={isLargeText ? styles.fullWidth : [styles.toggle, { flexBasis: toggleWidth }]}>
           <Toggle
             label={t('sheet.alsoInFrench')}
+            isLabelEndAligned={!isLargeText}
             isOn={showsFrench}
             onChange={onChangeShowsFrench}
           />
@@ -72,7 +78,6 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.paper,
   },
-  // The label wraps beside the language button before the switch moves to a line of its own.
-  toggle: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-end' },
+  toggle: { flexGrow: 1, alignItems: 'flex-end' },
   fullWidth: { width: '100%' },
 }));

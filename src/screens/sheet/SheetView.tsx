@@ -8,6 +8,7 @@ import { ArchiveX, Trash } from '../../components/icons';
 import { layout } from '../../components/layout';
 import { useFavourite } from '../../store/favourites';
 import { useSheet } from '../../store/sheets';
+import { CloseScreenButton } from '../shared/CloseScreenButton';
 import { ContentStatus, RefreshButton, renderRefreshControl } from '../shared/loadStatus';
 import { Screen } from '../shared/Screen';
 import { SheetReader } from './SheetReader';
@@ -49,12 +50,14 @@ export function SheetView({ sheetId, themeId, defaultLanguage }: SheetViewProps)
             hint={t('sheet.unavailableHint')}
             isScreenTitle
           >
-            {favourite.isFavourite && (
+            {favourite.isFavourite ? (
               <Button
                 icon={Trash}
                 label={t('favourites.remove')}
                 onPress={favourite.toggleFavourite}
               />
+            ) : (
+              <CloseScreenButton />
             )}
           </EmptyState>
         ) : (

@@ -11,16 +11,21 @@ function inspectLayout(): string[] {
     inner.left < outer.left - TOLERANCE || inner.right > outer.right + TOLERANCE;
 
   // Words are measured one by one, because the space that ends a line may hang outside its box.
-  function listWordBoxes(element) {
+  function listWords(element) {
     const textNodes = [...element.childNodes].filter(node => node.nodeType === Node.TEXT_NODE);
     return textNodes.flatMap(node =>
-      [...node.data.matchAll(/\S+/g)].flatMap(word => {
+      [...node.data.matchAll(/\S+/g)].map(word => {
         const range = document.createRange();
         range.setStart(node, word.index);
         range.setEnd(node, word.index + word[0].length);
-        return [...range.getClientRects()].filter(box => box.width > 0);
+        return { text: word[0], boxes: [...range.getClientRects()].filter(box => box.width > 0) };
       }),
     );
+  }
+
+  function isSplit({ text, boxes }) {
+    const hasBreakOpportunity = /[-–/…]/.test(text);
+    return !hasBreakOpportunity && boxes.some(box => box.top > boxes[0].top + box.height / 2);
   }
 
   function findFault(element) {
@@ -39,7 +44,9 @@ function inspectLayout(): string[] {
 
     const containerBoxes = [box, (element.closest(CONTROLS) ?? element).getBoundingClientRect()];
     const overflows = wordBox => containerBoxes.some(outer => exceedsWidth(wordBox, outer));
-    if (listWordBoxes(element).some(overflows)) return 'has text outside its box';
+    const words = listWords(element);
+    if (words.some(({ boxes }) => boxes.some(overflows))) return 'has text outside its box';
+    if (words.some(isSplit)) return 'splits a word over two lines';
 
     const isInlineLink =
       element.matches('a, [role=link]') && /^inline(-block)?$/.test(style.display);
@@ -60,7 +67,7 @@ function inspectLayout(): string[] {
     });
 }
 
-/** Sideways overflow, clipped text, and controls under 48 points other than inline links. */
+/** Sideways overflow, clipped text, split words, and controls under 48 points other than inline links. */
 export function listLayoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(inspectLayout);
 }

@@ -76,6 +76,8 @@ async function* visitSheets(app: AppDriver, language: Language) {
   await app.getValueButton('sheet.language').tap();
   yield ['sheet language dialog', dialog];
   await app.closeDialog();
+  await app.getControl('button', 'action.refresh').scrollIntoViewIfNeeded();
+  yield ['Sheet, contact card', app.getControl('link', 'contact.call')];
 
   await app.openTab('favourites');
   yield ['Favourites', app.getCard(LOCAL_SHEET_ID)];
@@ -125,7 +127,7 @@ async function* visitLinksAndNetworkStates(app: AppDriver, language: Language) {
   await app.page.unrouteAll();
 
   await app.launch(`/s/social-housing,withdrawn?lang=${language}`);
-  yield ['link to a hand-out', app.getMessage('sheet.unavailableHint')];
+  yield ['link to a hand-out', app.getMessage('sheet.unavailableInLink')];
   await app.launch(`/s/withdrawn?lang=${language}`);
   yield ['link to a withdrawn sheet', app.getMessage('sheet.unavailable')];
   await app.launch('/s/,');

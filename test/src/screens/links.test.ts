@@ -74,7 +74,7 @@ test('a hand-out link lists its sheets, and says that one is withdrawn', async (
   });
 
   expect(listSheetIds()).toEqual(['diploma', 'class-lille']);
-  expect(screen.getByText(en.sheet.unavailableHint)).toBeOnTheScreen();
+  expect(screen.getByText(en.sheet.unavailableInLink)).toBeOnTheScreen();
 });
 
 test('a link with an invalid id says so and requests no sheet', async () => {
@@ -83,6 +83,16 @@ test('a link with an invalid id says so and requests no sheet', async () => {
   expect(getHeading(en.sharedPage.invalidLink)).toBeOnTheScreen();
   expect(network.listArguments('getSheet')).toEqual([]);
 });
+
+test.each(['a%20b', 'class-archived'])(
+  '"Close" leads from the dead link /s/%s to Home',
+  async ids => {
+    await launchApp({ initialUrl: `https://jalon.example/s/${ids}?lang=en` });
+    await pressButton('Close');
+
+    expect(getHeading(en.home.title)).toBeOnTheScreen();
+  },
+);
 
 test('the link that launched the app does not open again after "Clear all"', async () => {
   await launchApp({ initialUrl: LILLE_LINK });

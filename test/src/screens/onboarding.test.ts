@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { I18nManager } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { I18nManager, Keyboard, ScrollView } from 'react-native';
 import ar from '../../../assets/strings/ar.json';
 import en from '../../../assets/strings/en.json';
 import ti from '../../../assets/strings/ti.json';
@@ -26,6 +26,22 @@ async function openCityStep(positionResult) {
   await pressButton('Skip');
   return services;
 }
+
+test.each([
+  ['open', [[{ y: 180 }]]],
+  ['closed', []],
+])(
+  'when cities appear with the keyboard %s, the scroll calls are %j',
+  async (state, expectedCalls) => {
+    await openCityStep(VILLEURBANNE_POSITION);
+    const field = screen.getByLabelText(en.city.fieldLabel);
+    fireEvent(field, 'layout', { nativeEvent: { layout: { y: 180 } } });
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(state === 'open');
+    fireEvent(field, 'contentSizeChange', 390, 1200);
+
+    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.calls).toEqual(expectedCalls);
+  },
+);
 
 test('keeps the four answers across a restart', async () => {
   const services = await launchFreshInstall('fr-FR');
