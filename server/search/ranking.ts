@@ -63,20 +63,25 @@ function selectNearest(request: RankingRequest, positions: number[]): number[] {
   return nearest.items;
 }
 
+/** When the query names a town or an organiser, only its sheets match all the keywords of `best`. */
+function selectPeers({ keywordMasks }: RankingRequest, positions: number[], best: Hit): number[] {
+  const bestMask = keywordMasks[best.position];
+  return positions.filter(position => (keywordMasks[position] & bestMask) === bestMask);
+}
+
 function collapseLookAlikes(request: RankingRequest, group: LookAlikeGroup): Hit[] {
-  const { scores, keywordMasks, filters } = request;
+  const { scores, filters } = request;
   const best = findBestHit(request, group.positions);
   if (!best) return [];
-  // When the query names a town or an organiser, only its sheets match all of these keywords.
-  const bestMask = keywordMasks[best.position];
-  const selectPeers = (positions: number[]): number[] =>
-    positions.filter(position => (keywordMasks[position] & bestMask) === bestMask);
 
   // Only the sheets of the user's department can fit, so the others serve to fill up only.
   const departmentCode = filters.city && getDepartmentCode(filters.city);
   const nearby = group.positionsByDepartment.get(departmentCode ?? '') ?? [];
-  const nearbyPeers = selectPeers(nearby);
-  const peers = nearbyPeers.length >= MAX_LOOK_ALIKES ? nearbyPeers : selectPeers(group.positions);
+  const nearbyPeers = selectPeers(request, nearby, best);
+  const peers =
+    nearbyPeers.length >= MAX_LOOK_ALIKES
+      ? nearbyPeers
+      : selectPeers(request, group.positions, best);
   const hits = selectNearest(request, peers).map((position, rank) => ({
     position,
     score: best.score * LOOK_ALIKE_DECAY ** rank,
@@ -99,9 +104,10 @@ function selectHits(request: RankingRequest): Hit[] {
     const score = scores[position];
     if (score === 0 || score <= top.threshold) continue;
     const group = index.lookAlikeGroups[position];
-    if (group && seenGroups.has(group)) continue;
-    if (group) seenGroups.add(group);
-    for (const hit of group ? collapseLookAlikes(request, group) : [{ position, score }]) {
+    const hasLookAlikes = group !== undefined && group.positions.length > 1;
+    if (hasLookAlikes && seenGroups.has(group)) continue;
+    if (hasLookAlikes) seenGroups.add(group);
+    for (const hit of hasLookAlikes ? collapseLookAlikes(request, group) : [{ position, score }]) {
       best.offerItem(hit, hit.score);
       const fitFactor = isFitting(request, hit.position) ? 1 : UNFIT_FACTOR;
       top.offerItem(hit, computeWeightedScore(request, hit) * fitFactor);
