@@ -57,7 +57,7 @@ export function OnboardingScreen({ route, navigation }: RootScreenProps<'Onboard
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={scrollToPickerWhileTyping}
+        onContentSizeChange={field === 'city' ? scrollToPickerWhileTyping : undefined}
         contentContainerStyle={layout.content}
       >
         <ProgressBar

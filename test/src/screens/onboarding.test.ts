@@ -43,6 +43,16 @@ test.each([
   },
 );
 
+test('the age step does not scroll while the keyboard is still closing', async () => {
+  await openCityStep(VILLEURBANNE_POSITION);
+  await pressButton('Skip');
+  const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  fireEvent(getHeading(en.onboarding.title.age), 'contentSizeChange', 390, 1200);
+  isVisible.mockRestore();
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
 test('keeps the four answers across a restart', async () => {
   const services = await launchFreshInstall('fr-FR');
   await chooseOption('English');
