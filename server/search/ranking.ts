@@ -104,10 +104,9 @@ function selectHits(request: RankingRequest): Hit[] {
     const score = scores[position];
     if (score === 0 || score <= top.threshold) continue;
     const group = index.lookAlikeGroups[position];
-    const hasLookAlikes = group !== undefined && group.positions.length > 1;
-    if (hasLookAlikes && seenGroups.has(group)) continue;
-    if (hasLookAlikes) seenGroups.add(group);
-    for (const hit of hasLookAlikes ? collapseLookAlikes(request, group) : [{ position, score }]) {
+    if (group && seenGroups.has(group)) continue;
+    if (group) seenGroups.add(group);
+    for (const hit of group ? collapseLookAlikes(request, group) : [{ position, score }]) {
       best.offerItem(hit, hit.score);
       const fitFactor = isFitting(request, hit.position) ? 1 : UNFIT_FACTOR;
       top.offerItem(hit, computeWeightedScore(request, hit) * fitFactor);

@@ -19,7 +19,7 @@ export interface SearchIndex {
    * Each array is parallel to `sheets`.
    */
   documentIds: Record<'textIds' | 'topicsIds' | 'namesIds', Int32Array>;
-  /** Parallel to `sheets`; undefined for a national sheet. */
+  /** Parallel to `sheets`; undefined for a national sheet, and for one with no look-alike. */
   lookAlikeGroups: (LookAlikeGroup | undefined)[];
   nationalPositions: number[];
   corpus: Corpus;
@@ -102,7 +102,9 @@ export async function buildSearchIndex(
   return {
     sheets,
     documentIds: { textIds, topicsIds, namesIds },
-    lookAlikeGroups,
+    lookAlikeGroups: lookAlikeGroups.map(group =>
+      group?.positions.length === 1 ? undefined : group,
+    ),
     nationalPositions,
     corpus,
     thesauri: await buildThesauri(database, corpus),
