@@ -1,7 +1,6 @@
-import type { Coordinates } from '../../domain/distance';
+import { type Coordinates, RADIANS_PER_DEGREE } from '../../domain/distance';
 
 const AXIS_COUNT = 3;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** In Earth radii, about 6 mm. Points this close to a tie are kept, whatever the rounding errors. */
 const TIE_TOLERANCE = 1e-9;
 

@@ -2,9 +2,14 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { getDirectionMark } from '../../domain/bidi';
-import { getDirection } from '../../domain/languages';
 import { LIMITS } from '../../domain/limits';
-import { createStyles, useColors, useInterfaceLanguage, useIsLargeText } from './appearance';
+import {
+  createStyles,
+  useColors,
+  useInterfaceLanguage,
+  useIsLargeText,
+  useIsRightToLeft,
+} from './appearance';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,7 +33,7 @@ export function SearchField({ label, placeholder, ...inputProps }: SearchFieldPr
   // A placeholder cannot wrap, so large text would be cut off.
   const showsPlaceholder = !useIsLargeText() && placeholder !== undefined;
   // Unlike in Text, `left` and `right` are physical sides in TextInput.
-  const textAlign = getDirection(language) === 'rtl' ? 'right' : 'left';
+  const textAlign = useIsRightToLeft() ? 'right' : 'left';
   return (
     <View style={[layout.row, styles.field]}>
       <Icon icon={Search} color={colors.mutedInk} />
